@@ -1,0 +1,114 @@
+export const OWN_PACKAGE = 'com.feltbell';
+export const STORAGE_FORMAT = 1;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const MINUTES_PER_DAY = 1440;
+
+export const MODE = {ALLOW: 'allow', QUIET_ONLY: 'quiet_only', BLOCK: 'block'};
+export const ACTION = {HIDE: 'hide', ALLOW: 'allow'};
+export const THEME = {SYSTEM: 'system', LIGHT: 'light', DARK: 'dark'};
+export const RETENTION = {WEEK: 'd7', MONTH: 'd30', MANUAL: 'manual'};
+
+/** The steps of the decision order that hide a notification. */
+export const REASON = {
+  BLOCKED: 'blocked',
+  FOCUS: 'focus',
+  QUIET_HOURS: 'quiet_hours',
+  KEYWORD: 'keyword',
+};
+
+/** The steps of the decision order that leave a notification showing. */
+export const PASS = {
+  OWN: 'own',
+  PERSISTENT: 'persistent',
+  PRIORITY: 'priority',
+  WITHHELD: 'withheld',
+  PAUSED: 'paused',
+  APP_WORD: 'app_word',
+  URGENT: 'urgent',
+  GLOBAL_WORD: 'global_word',
+  NO_RULE: 'no_rule',
+};
+
+/** What Android queues for the headless task. */
+export const SIGNAL = {
+  POSTED: 'posted',
+  CONNECTED: 'connected',
+  DISCONNECTED: 'disconnected',
+  BOOTED: 'booted',
+  ALARM: 'alarm',
+  TILE_TAPPED: 'tileTapped',
+  UNINSTALLED: 'uninstalled',
+  DATABASE_SET_ASIDE: 'databaseSetAside',
+};
+
+/** What came of opening a history entry. */
+export const OPENED = {
+  CONVERSATION: 'conversation',
+  APP: 'app',
+  NO_SCREEN: 'noScreen',
+  UNINSTALLED: 'uninstalled',
+};
+
+export const STORAGE = {
+  LOADING: 'loading',
+  READY: 'ready',
+  UNREADABLE: 'unreadable',
+  NEWER: 'newer',
+};
+
+export const LISTENER = {
+  UNKNOWN: 'unknown',
+  NO_ACCESS: 'noAccess',
+  DISCONNECTED: 'disconnected',
+  WORKING: 'working',
+};
+
+export const LOG = {
+  CONNECTED: 'connected',
+  DISCONNECTED: 'disconnected',
+  SAVE_FAILED: 'saveFailed',
+  CANCEL_FAILED: 'cancelFailed',
+  QUEUE_FULL: 'queueFull',
+  BAD_EVENT: 'badEvent',
+  READ_FAILED: 'readFailed',
+  WRITE_FAILED: 'writeFailed',
+  CLEANUP_FAILED: 'cleanupFailed',
+  DEVICE_FAILED: 'deviceFailed',
+  DATABASE_SET_ASIDE: 'databaseSetAside',
+  SCREEN_FAILED: 'screenFailed',
+};
+
+// Bit 0 is Monday.
+export const EVERY_DAY = 0b1111111;
+export const WEEKDAYS = 0b0011111;
+export const WEEKEND = 0b1100000;
+
+// In minutes; null runs until it is stopped.
+export const FOCUS_LENGTHS = [25, 60, null];
+export const PAUSE_LENGTHS = [15, 60, null];
+
+export const SUGGESTED_KEYWORDS = [
+  'Sale',
+  'Offer',
+  'Promotion',
+  'Discount',
+  'Giveaway',
+];
+
+export const MAX_KEYWORD_LENGTH = 50;
+export const MAX_SCHEDULE_NAME_LENGTH = 40;
+export const MAX_FIELD_LENGTH = 20000;
+export const MAX_LIST_ITEMS = 100;
+export const MAX_LIST_LENGTH = 50000;
+export const MAX_WAITING_ROWS = 10000;
+export const MAX_LOG_LINES = 200;
+export const MAX_RULES_FILE_BYTES = 1024 * 1024;
+
+export const REPEAT_WINDOW = HOUR;
+export const GROUP_WINDOW = 2 * SECOND;
+export const PERSISTENT_SNOOZE = 15 * MINUTE;
+export const PAGE_SIZE = 50;
