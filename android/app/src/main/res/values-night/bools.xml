@@ -1,0 +1,3 @@
+<resources>
+    <bool name="is_day">false</bool>
+</resources>
