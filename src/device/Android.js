@@ -1,0 +1,18 @@
+import {clock} from './Clock';
+import {database} from './Database';
+import {files} from './Files';
+import {keyValue} from './KeyValue';
+import {listener} from './Listener';
+import {reminder} from './Reminder';
+import {system} from './System';
+
+/** The real Device; `src/services/Device.js` describes it. */
+export const device = {
+  listener,
+  reminder,
+  database,
+  keyValue,
+  clock,
+  files,
+  system,
+};
