@@ -10,6 +10,7 @@ const TimePicker = ({title, minute, uses24Hours, onConfirm, onCancel}) => {
   useEffect(() => {
     latest.current = {onConfirm, onCancel};
   });
+  const cancel = () => latest.current.onCancel();
 
   return (
     <DateTimePickerModal
@@ -23,7 +24,8 @@ const TimePicker = ({title, minute, uses24Hours, onConfirm, onCancel}) => {
       onConfirm={date =>
         latest.current.onConfirm(date.getUTCHours() * 60 + date.getUTCMinutes())
       }
-      onCancel={() => latest.current.onCancel()}
+      onCancel={cancel}
+      onError={cancel}
     />
   );
 };
