@@ -43,7 +43,10 @@ const layer = (name, alsoForbidden = []) =>
 module.exports = [
   {ignores: ['android/', 'build/', 'coverage/']},
   ...reactNative,
-  {rules: {'no-undef': 'error', 'no-bitwise': 'off'}},
+  {
+    languageOptions: {globals: {TextEncoder: 'readonly'}},
+    rules: {'no-undef': 'error', 'no-bitwise': 'off'},
+  },
   {
     files: ['*.js', ...TOOLING.map(folder => `${folder}/**`)],
     languageOptions: {globals: {...globals.node, ...globals.browser}},

@@ -103,9 +103,10 @@ export const MAX_KEYWORD_LENGTH = 50;
 export const MAX_SCHEDULE_NAME_LENGTH = 40;
 export const MAX_FIELD_LENGTH = 20000;
 export const MAX_LIST_ITEMS = 100;
-export const MAX_LIST_LENGTH = 50000;
+export const MAX_LIST_LENGTH = 200000;
 export const MAX_WAITING_ROWS = 10000;
 export const MAX_LOG_LINES = 200;
+export const MAX_BADGE_COUNT = 99;
 export const MAX_RULES_FILE_BYTES = 1024 * 1024;
 
 export const REPEAT_WINDOW = HOUR;

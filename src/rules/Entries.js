@@ -1,0 +1,78 @@
+import {MAX_FIELD_LENGTH, REPEAT_WINDOW} from '../Constants';
+import {storableContent} from './Content';
+
+/** One sighting of a hidden notification, as a history entry. */
+export const toEntry = (event, {step, keyword, schedule}, now, returnsAt) => {
+  const content = storableContent(event);
+  return {
+    notificationKey: event.key,
+    packageName: event.packageName,
+    appLabel: event.appLabel.slice(0, MAX_FIELD_LENGTH),
+    title: content.title,
+    text: content.text,
+    bigText: content.bigText,
+    subText: content.subText,
+    lines: content.lines,
+    messages: content.messages,
+    postedAt: event.postedAt,
+    lastPostedAt: event.postedAt,
+    hiddenAt: now,
+    returnsAt,
+    repeatCount: 1,
+    reason: step,
+    reasonDetail: keyword?.text || schedule?.name || null,
+    ruleId: (keyword ?? schedule)?.id ?? null,
+    groupKey: event.groupKey,
+    isGroupSummary: event.isGroupSummary,
+    isOngoing: event.isOngoing,
+    hasProgress: event.hasProgress,
+    isCut: content.isCut,
+    isNotRemoved: false,
+  };
+};
+
+/** Progress and persistent notifications report a state, not a message. */
+export const isStatus = entry => entry.hasProgress || entry.isOngoing;
+
+/** Equal for the sightings that may share a row. */
+export const identityOf = entry => {
+  const {packageName, notificationKey, title, text, bigText, subText} = entry;
+  return JSON.stringify(
+    isStatus(entry)
+      ? [packageName, notificationKey]
+      : [
+          packageName,
+          notificationKey,
+          title,
+          text,
+          bigText,
+          subText,
+          entry.lines,
+          entry.messages,
+        ],
+  );
+};
+
+/**
+ * What a stored entry becomes after another sighting of the same identity: the
+ * same object if nothing changes, or null if the sighting needs its own row.
+ */
+export const absorb = (stored, sighting) => {
+  const {postedAt, isNotRemoved, returnsAt} = sighting;
+  if (postedAt >= stored.postedAt && postedAt <= stored.lastPostedAt) {
+    const hasNewOutcome =
+      postedAt === stored.lastPostedAt && isNotRemoved !== stored.isNotRemoved;
+    return hasNewOutcome ? {...stored, isNotRemoved, returnsAt} : stored;
+  }
+  const isReturning = stored.returnsAt !== null;
+  if (
+    !isReturning &&
+    Math.abs(postedAt - stored.lastPostedAt) > REPEAT_WINDOW
+  ) {
+    return null;
+  }
+  const repeatCount = stored.repeatCount + 1;
+  return postedAt < stored.postedAt
+    ? {...stored, postedAt, repeatCount}
+    : {...stored, ...sighting, postedAt: stored.postedAt, repeatCount};
+};

@@ -1,0 +1,55 @@
+import {foldText} from './Folding';
+
+const WORD = /[\p{L}\p{N}\p{M}]/u;
+const UNSPACED =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Bopomofo}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}\p{sc=Yi}\p{sc=Javanese}\p{sc=Balinese}\p{sc=Tai_Tham}\p{sc=New_Tai_Lue}ー]/u;
+
+const isSpacedLetter = letter =>
+  letter !== undefined && WORD.test(letter) && !UNSPACED.test(letter);
+
+const splitsWord = (text, index) =>
+  isSpacedLetter(Array.from(text.substring(index - 2, index)).pop()) &&
+  isSpacedLetter(Array.from(text.substring(index, index + 2))[0]);
+
+/** Where a folded term next stands in a folded text, or -1. */
+export const indexOfTerm = (text, {folded, wholeWord}, from) => {
+  let index = text.indexOf(folded, from);
+  while (
+    wholeWord &&
+    index !== -1 &&
+    (splitsWord(text, index) || splitsWord(text, index + folded.length))
+  ) {
+    index = text.indexOf(folded, index + 1);
+  }
+  return index;
+};
+
+/** Folds the enabled keywords once, for any number of `findKeywords` calls. */
+export const compileKeywords = keywords =>
+  keywords
+    .filter(keyword => keyword.enabled)
+    .map(keyword => ({...keyword, folded: foldText(keyword.text)}));
+
+/** The keywords that cover this app and stand in the folded text, in order. */
+export const findKeywords = (compiled, text, packageName) =>
+  compiled.filter(
+    keyword =>
+      (!keyword.packages || keyword.packages.includes(packageName)) &&
+      indexOfTerm(text, keyword, 0) !== -1,
+  );
+
+const shareApps = (one, other) =>
+  !one.packages ||
+  !other.packages ||
+  one.packages.some(name => other.packages.includes(name));
+
+/** Another keyword with the same word for any of the same apps. */
+export const findDuplicate = (keyword, keywords) => {
+  const folded = foldText(keyword.text);
+  return keywords.find(
+    other =>
+      other.id !== keyword.id &&
+      foldText(other.text) === folded &&
+      shareApps(keyword, other),
+  );
+};
