@@ -1,0 +1,47 @@
+import {LOG} from '../Constants';
+import {expiredFilter} from '../rules/Retention';
+import {compact, eraseEntries, eraseEntry} from '../services/history/Erasing';
+import {restoreEntry} from '../services/history/Saving';
+import {attempt} from './Diagnostics';
+import {selectIsReady, selectSettings} from './Selectors';
+import {historyEdited, statusChanged} from './StatusSlice';
+
+// Screens query again even after a failure, since part of it may have been done.
+const editHistory =
+  work =>
+  (dispatch, getState, {history}) =>
+    work(history).finally(() => dispatch(historyEdited()));
+
+export const deleteEntry = entry =>
+  editHistory(history => eraseEntry(history, entry));
+
+export const undeleteEntry = entry =>
+  editHistory(history => restoreEntry(history, entry));
+
+export const deleteMatching = filter =>
+  editHistory(history => eraseEntries(history, filter));
+
+/** Clears the history, up to `lastSeq` if the user was shown a count. */
+export const clearHistory =
+  lastSeq =>
+  async (dispatch, getState, {backlog, history}) => {
+    await dispatch(deleteMatching({lastSeq}));
+    await backlog.clear();
+    dispatch(statusChanged({waitingRows: 0}));
+    await dispatch(attempt(LOG.CLEANUP_FAILED, () => compact(history)));
+  };
+
+const purge = async (dispatch, getState, {clock, history}) => {
+  // Unread settings may say to keep everything.
+  const filter =
+    selectIsReady(getState()) &&
+    expiredFilter(selectSettings(getState()).retention, clock.now());
+  if (filter && (await eraseEntries(history, filter)) > 0) {
+    dispatch(historyEdited());
+  }
+};
+
+export const purgeExpired =
+  () =>
+  (dispatch, getState, {queues}) =>
+    queues.cleanup(() => dispatch(attempt(LOG.CLEANUP_FAILED, purge)));

@@ -1,0 +1,14 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {FRESH_VALUES} from '../services/StoredValues';
+
+// Mirrors the stored values: rules, settings, sessions and the app's own notes.
+const slice = createSlice({
+  name: 'saved',
+  initialState: FRESH_VALUES,
+  reducers: {
+    valuesChanged: (state, {payload}) => Object.assign(state, payload),
+  },
+});
+
+export const {valuesChanged} = slice.actions;
+export default slice.reducer;

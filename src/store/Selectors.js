@@ -1,0 +1,37 @@
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {STORAGE} from '../Constants';
+import {byPackage} from '../rules/AppRules';
+import {compileRules} from '../rules/Decision';
+
+export const selectSettings = state => state.saved.settings;
+export const selectAppRules = state => state.saved.appRules;
+export const selectSchedules = state => state.saved.schedules;
+export const selectKeywords = state => state.saved.keywords;
+export const selectFocus = state => state.saved.focus;
+export const selectPause = state => state.saved.pause;
+export const selectMarks = state => state.saved.marks;
+export const selectLog = state => state.saved.log;
+
+export const selectStorage = state => state.status.storage;
+export const selectIsReady = state => state.status.storage === STORAGE.READY;
+export const selectListener = state => state.status.listener;
+export const selectHistoryRevision = state => state.status.historyRevision;
+
+export const selectSeenApps = createSelector(
+  state => state.saved.seenApps,
+  byPackage,
+);
+
+export const selectRules = createSelector(
+  [
+    selectSettings,
+    selectAppRules,
+    selectSchedules,
+    selectKeywords,
+    selectFocus,
+    selectPause,
+  ],
+  (settings, appRules, schedules, keywords, focus, pause) =>
+    compileRules({settings, appRules, schedules, keywords, focus, pause}),
+  {memoize: lruMemoize},
+);
