@@ -1,0 +1,37 @@
+import initSqlJs from 'sql.js';
+import {openApp} from '../../src/store/Lifecycle';
+import {handleSignals} from '../../src/store/Signals';
+import {createStore} from '../../src/store/Store';
+import {createDatabase} from '../../test/Database';
+import {createKeyValue} from '../../test/KeyValue';
+import {createPhone} from '../../test/Phone';
+import {createPhoneState} from '../../test/PhoneState';
+
+export const START = Date.parse('2027-01-05T12:00:00Z');
+
+const APPS = ['Chat', 'Shop', 'Mail', 'Bank', 'Player', 'Clock'].map(label => ({
+  packageName: `app.${label.toLowerCase()}`,
+  label,
+}));
+
+/**
+ * The phone that a scenario starts on: access granted and the app open. It is a
+ * fresh install unless stored `values` or a `databaseFile` are given.
+ */
+export const startPhone = async ({values, databaseFile, ...state} = {}) => {
+  const phone = createPhone({
+    app: {createStore, handleSignals},
+    database: createDatabase(await initSqlJs(), databaseFile),
+    keyValue: createKeyValue(values),
+    state: createPhoneState({
+      clockShift: START,
+      apps: APPS,
+      isAccessGranted: true,
+      isConnected: true,
+      ...state,
+    }),
+  });
+  await phone.run(openApp());
+  await phone.settle();
+  return phone;
+};

@@ -1,0 +1,101 @@
+import Refusal from '../../src/rules/Refusal';
+import {clearHistory, deleteEntry} from '../../src/store/Erasing';
+import {openApp} from '../../src/store/Lifecycle';
+import {loadRules} from '../../src/store/Loading';
+import {
+  saveKeyword,
+  saveSchedule,
+  setAppRules,
+} from '../../src/store/RuleEdits';
+import {selectSchedules} from '../../src/store/Selectors';
+import {pauseFiltering, startFocus, stopFocus} from '../../src/store/Sessions';
+import {changeSettings} from '../../src/store/Settings';
+import {CANCELS, dieAfter, fail, WRITES} from '../../test/Faults';
+import {readHistory} from './Look';
+
+const PHONE_WORDS = {
+  killApp: phone => phone.killApp(),
+  reboot: phone => phone.reboot(),
+  openApp: phone => phone.run(openApp()),
+  revokeAccess: phone => phone.revokeAccess(),
+  grantAccess: phone => phone.grantAccess(),
+  disconnect: phone => phone.disconnect(),
+  reconnect: phone => phone.connect(),
+  failWrites: phone => fail(phone, WRITES),
+  failCancels: phone => fail(phone, CANCELS),
+  heal: phone => phone.faults.failing.clear(),
+  dieAfterNextWrite: phone => dieAfter(phone, WRITES),
+  dieAfterNextCancel: phone => dieAfter(phone, CANCELS),
+};
+
+const findScheduleId = async (phone, name) => {
+  await phone.run(loadRules());
+  return selectSchedules(phone.getStore().getState()).find(
+    schedule => schedule.name === name?.trim(),
+  )?.id;
+};
+
+const toScheduleIds = async (phone, names) => {
+  const ids = await Promise.all(names.map(name => findScheduleId(phone, name)));
+  if (ids.includes(undefined)) {
+    throw new Refusal(
+      `There is no schedule named ${names[ids.indexOf(undefined)]}.`,
+    );
+  }
+  return ids;
+};
+
+/** What each kind of step does, given the phone, its value and the whole step. */
+export const STEPS = {
+  at: (phone, instant) => {
+    if (Number.isNaN(Date.parse(instant))) {
+      throw new Error(`"${instant}" is not an ISO instant`);
+    }
+    phone.setTime(Date.parse(instant));
+  },
+  zone: (phone, zone) => phone.setZone(zone),
+  rule: async (phone, {packageName, schedules, ...fields}) => {
+    if (schedules !== undefined) {
+      fields.scheduleIds = schedules && (await toScheduleIds(phone, schedules));
+    }
+    await phone.run(setAppRules([packageName], fields));
+  },
+  schedule: async (phone, fields) =>
+    phone.run(
+      saveSchedule({
+        enabled: true,
+        ...fields,
+        id: await findScheduleId(phone, fields.name),
+      }),
+    ),
+  keyword: (phone, fields) => phone.run(saveKeyword(fields)),
+  settings: (phone, fields) => phone.run(changeSettings(fields)),
+  focus: (phone, length) =>
+    phone.run(
+      length === 'stop'
+        ? stopFocus()
+        : startFocus(length === 'untilStopped' ? null : length),
+    ),
+  pause: (phone, minutes) => phone.run(pauseFiltering(minutes)),
+  post: (phone, event, {times}) => {
+    const json = JSON.stringify(event);
+    for (let n = 1; n <= (times ?? 1); n += 1) {
+      phone.post(times ? JSON.parse(json.replaceAll('{n}', n)) : event);
+    }
+  },
+  delete: async (phone, text) => {
+    const entry = (await readHistory(phone)).find(each => each.text === text);
+    if (!entry) {
+      throw new Refusal('No entry has that text.');
+    }
+    await phone.run(deleteEntry(entry));
+  },
+  clear: phone => phone.run(clearHistory()),
+  uninstall: (phone, packageName) => phone.uninstall(packageName),
+  phone: (phone, word) => {
+    if (!Object.hasOwn(PHONE_WORDS, word)) {
+      throw new Error(`the phone cannot "${word}"`);
+    }
+    return PHONE_WORDS[word](phone);
+  },
+};

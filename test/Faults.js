@@ -1,0 +1,17 @@
+export const WRITES = ['database.transact'];
+export const CANCELS = [
+  'listener.cancelNotification',
+  'listener.snoozeNotification',
+];
+export const SETTINGS_WRITES = ['keyValue.setMany'];
+
+/** Makes these device calls reject, or work again. */
+export const fail = ({faults}, calls, isFailing = true) =>
+  calls.forEach(call =>
+    isFailing ? faults.failing.add(call) : faults.failing.delete(call),
+  );
+
+/** Kills the app the moment the next of these calls has taken effect. */
+export const dieAfter = ({faults}, calls) => {
+  faults.diesAfter = call => calls.includes(call);
+};
