@@ -87,10 +87,6 @@ export const EVERY_DAY = 0b1111111;
 export const WEEKDAYS = 0b0011111;
 export const WEEKEND = 0b1100000;
 
-// In minutes; null runs until it is stopped.
-export const FOCUS_LENGTHS = [25, 60, null];
-export const PAUSE_LENGTHS = [15, 60, null];
-
 export const SUGGESTED_KEYWORDS = [
   'Sale',
   'Offer',

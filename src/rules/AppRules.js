@@ -17,6 +17,11 @@ export const isInMode = (rule, mode) => !rule.isPriority && rule.mode === mode;
 export const isSilencedBy = (rule, schedule) =>
   isInMode(rule, MODE.QUIET_ONLY) && follows(rule, schedule);
 
+/** Whether the app is quiet-only, yet no schedule that is on ever silences it. */
+export const lacksSchedule = (rule, schedules) =>
+  isInMode(rule, MODE.QUIET_ONLY) &&
+  !schedules.some(schedule => schedule.enabled && follows(rule, schedule));
+
 /** An app that followed only this schedule is left with none, never with all. */
 export const withoutSchedule = (rule, id) =>
   rule.scheduleIds?.includes(id)

@@ -7,7 +7,7 @@ import {
   REASON,
 } from '../Constants';
 import {byPackage, DEFAULT_RULE} from './AppRules';
-import {textsOf} from './Events';
+import {readEvent, textsOf} from './Events';
 import {foldFields} from './Folding';
 import {compileKeywords, findKeywords} from './Keywords';
 import {toLocal} from './LocalTime';
@@ -105,4 +105,14 @@ export const returnTime = (event, {schedule}, now, utcOffset) => {
     return stretchOf(schedule, now, utcOffset).endsAt;
   }
   return event.isOngoing ? now + PERSISTENT_SNOOZE : null;
+};
+
+/** The verdict on a made-up notification at its `postedAt`, with `returnsAt`. */
+export const rehearse = (fields, rules, utcOffset) => {
+  const event = readEvent({key: 'rehearsal', ...fields});
+  const verdict = decide(event, rules, event.postedAt, utcOffset);
+  const returnsAt = verdict.isHidden
+    ? returnTime(event, verdict, event.postedAt, utcOffset)
+    : null;
+  return {...verdict, returnsAt};
 };

@@ -38,3 +38,6 @@ export const textsOf = ({title, text, bigText, subText, lines, messages}) => {
   messages.forEach(message => texts.push(message.sender, message.text));
   return texts.filter(Boolean);
 };
+
+export const messageLine = ({sender, text}) =>
+  [sender, text].filter(Boolean).join(': ');

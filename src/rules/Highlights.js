@@ -1,3 +1,4 @@
+import {messageLine} from './Events';
 import {foldFragment, foldText} from './Folding';
 import {indexOfTerm} from './Keywords';
 
@@ -65,9 +66,7 @@ const startNearHit = ([first, ...rest]) => {
 
 /** The one line that stands for an entry in a list: the matching one, if any. */
 export const excerpt = ({text, bigText, subText, lines, messages}, query) => {
-  const chat = messages
-    .map(message => [message.sender, message.text].filter(Boolean).join(': '))
-    .reverse();
+  const chat = messages.map(messageLine).reverse();
   const candidates = [text, bigText, ...chat, ...lines, subText]
     .filter(Boolean)
     .map(line => highlight(line.replace(/\s+/g, ' '), query));

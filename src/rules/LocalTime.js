@@ -32,3 +32,11 @@ export const fromLocal = (day, minute, utcOffset, after = -Infinity) => {
   }
   return instant;
 };
+
+/** The next time, from this minute on, that it is this weekday and minute. */
+export const nextOccurrence = ({weekday, minute}, now, utcOffset) => {
+  const today = toLocal(now, utcOffset);
+  const daysAhead =
+    (weekday - today.weekday + 7) % 7 || (minute < today.minute ? 7 : 0);
+  return fromLocal(today.day + daysAhead, minute, utcOffset);
+};

@@ -3,7 +3,7 @@
  * each field of a form that was turned down.
  */
 export default class Refusal extends Error {
-  constructor(message, fields = {}) {
+  constructor(message, fields) {
     super(message);
     this.fields = fields;
   }

@@ -39,12 +39,14 @@ export const stretchOf = (schedule, now, utcOffset) => {
  * `endsAt` is null if one always does.
  */
 export const currentQuietHours = (schedules, now, utcOffset) => {
-  const stretchesAt = instant => {
+  const coveringAt = instant => {
     const local = toLocal(instant, utcOffset);
-    return schedules
-      .filter(schedule => covers(schedule, local))
-      .map(schedule => stretchOf(schedule, instant, utcOffset));
+    return schedules.filter(schedule => covers(schedule, local));
   };
+  const stretchesAt = instant =>
+    coveringAt(instant).map(schedule =>
+      stretchOf(schedule, instant, utcOffset),
+    );
   let stretches = stretchesAt(now);
   if (stretches.length === 0) {
     return null;
@@ -55,5 +57,9 @@ export const currentQuietHours = (schedules, now, utcOffset) => {
     endsAt = Math.max(...stretches.map(each => each.endsAt));
     stretches = stretchesAt(endsAt);
   }
-  return {startedAt, endsAt: stretches.length > 0 ? null : endsAt};
+  return {
+    schedules: coveringAt(now),
+    startedAt,
+    endsAt: stretches.length > 0 ? null : endsAt,
+  };
 };

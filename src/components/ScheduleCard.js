@@ -1,0 +1,95 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import shared, {RADIUS} from '../Styles';
+import {nameSchedule} from '../wording/Rules';
+import {describeDays} from '../wording/Times';
+import Button from './Button';
+import DayLetters from './DayLetters';
+import IconButton from './IconButton';
+import Label from './Label';
+import Surface from './Surface';
+import SwipeToDelete from './SwipeToDelete';
+import Toggle from './Toggle';
+import Touchable from './Touchable';
+
+const ScheduleCard = ({
+  schedule,
+  range,
+  appNames,
+  onEdit,
+  onToggle,
+  onAddApps,
+  onDelete,
+}) => {
+  const name = nameSchedule(schedule);
+  return (
+    <SwipeToDelete onDelete={() => onDelete(schedule)}>
+      <Surface style={styles.card}>
+        <View style={styles.top}>
+          <Touchable
+            aria-label={`${name}, ${range}, ${describeDays(schedule.days)}`}
+            onPress={() => onEdit(schedule)}
+            style={styles.summary}>
+            <Label kind="title" color="muted">
+              {name}
+            </Label>
+            <Label
+              kind="figure"
+              color={schedule.enabled ? 'onSurface' : 'muted'}
+              isFigures>
+              {range}
+            </Label>
+            <DayLetters days={schedule.days} />
+          </Touchable>
+          <Toggle
+            label={name}
+            isOn={schedule.enabled}
+            onChange={isOn => onToggle(schedule, isOn)}
+          />
+        </View>
+        <View style={styles.foot}>
+          <Label kind="detail" color="muted" style={styles.apps}>
+            {appNames ? `Silences ${appNames}` : 'Silences no app yet'}
+            {schedule.bringBack && ' · Brings them back'}
+          </Label>
+          <View style={shared.actions}>
+            <Button
+              label="Add apps"
+              aria-label={`Add apps to ${name}`}
+              onPress={() => onAddApps(schedule)}
+            />
+            <IconButton
+              icon="delete-outline"
+              label={`Delete ${name}`}
+              onPress={() => onDelete(schedule)}
+            />
+          </View>
+        </View>
+      </Surface>
+    </SwipeToDelete>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {borderRadius: RADIUS, overflow: 'hidden'},
+  top: {flexDirection: 'row', alignItems: 'center', paddingEnd: 16},
+  summary: {
+    flex: 1,
+    gap: 4,
+    paddingStart: 20,
+    paddingTop: 16,
+    paddingBottom: 8,
+  },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingStart: 20,
+    paddingEnd: 8,
+    paddingBottom: 8,
+  },
+  apps: {flexGrow: 1, flexBasis: 120},
+});
+
+export default React.memo(ScheduleCard);
