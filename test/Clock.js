@@ -13,12 +13,17 @@ const lookUpOffset = (timeZone, instant) => {
 };
 
 /** A clock that reads `state.clockShift` ahead of `source`. */
-export const createClock = (state, source) => {
+export const createClock = (state, source, faults) => {
   let last = {};
   return {
     now: () => source() + state.clockShift,
     zone: () => state.zone,
-    uses24Hours: () => state.uses24Hours,
+    uses24Hours: () => {
+      if (faults?.failing.has('clock.uses24Hours')) {
+        throw new Error('clock.uses24Hours failed');
+      }
+      return state.uses24Hours;
+    },
     // Intl is far slower than Android's look-up, so the last answer is kept.
     utcOffset: instant => {
       const {zone} = state;

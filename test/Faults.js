@@ -3,6 +3,8 @@ export const CANCELS = [
   'listener.cancelNotification',
   'listener.snoozeNotification',
 ];
+// Only screens ask this, while they render.
+export const DRAWING = ['clock.uses24Hours'];
 export const SETTINGS_WRITES = ['keyValue.setMany'];
 
 /** Makes these device calls reject, or work again. */

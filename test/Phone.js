@@ -21,9 +21,9 @@ export const createPhone = ({
   files = createFiles(state),
   timeSource = () => 0,
 }) => {
-  const clock = createClock(state, timeSource);
   const faults = {failing: new Set(), before: null, diesAfter: null};
   const watchers = new Set();
+  const clock = createClock(state, timeSource, faults);
   let process;
   let store;
 
@@ -169,6 +169,7 @@ export const createPhone = ({
       signal(SIGNAL.UNINSTALLED, {packageName});
     },
     setInFront: isInFront => process.emit('foreground', isInFront),
+    pressBack: () => process.emit('back'),
     tapTile: () => signal(SIGNAL.TILE_TAPPED),
     tapReminder: () => {
       state.reminder.isShowing = false;

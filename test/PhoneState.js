@@ -16,6 +16,7 @@ export const createPhoneState = overrides => ({
   /** The screen outside Feltbell that it last opened. */
   opened: null,
   clipboard: null,
+  theme: null,
   file: null,
   ...overrides,
 });

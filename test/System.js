@@ -5,6 +5,10 @@ export const createSystem = ({state, listen}) => {
   return {
     onForegroundChange: listen('foreground'),
     onClockChange: listen('clock'),
+    onBackPress: listen('back'),
+    setTheme: theme => {
+      state.theme = theme;
+    },
     setFocusTile: (isRunning, endsAt) => {
       state.tile = {isRunning, endsAt};
     },

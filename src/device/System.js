@@ -1,4 +1,11 @@
-import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
+import {
+  Appearance,
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  NativeModules,
+} from 'react-native';
+import {THEME} from '../Constants';
 
 const {FeltbellSystem} = NativeModules;
 
@@ -16,6 +23,18 @@ export const system = {
     );
     return () => subscription.remove();
   },
+  onBackPress: callback => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        callback();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  },
+  setTheme: async theme =>
+    Appearance.setColorScheme(theme === THEME.SYSTEM ? 'unspecified' : theme),
   setFocusTile: (isRunning, endsAt = null) =>
     FeltbellSystem.setFocusTile(isRunning, endsAt),
   openNotificationSettings: packageName =>

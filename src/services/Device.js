@@ -120,6 +120,10 @@
  * @property {(callback: (isInFront: boolean) => void) => () => void} onForegroundChange
  * @property {(callback: () => void) => () => void} onClockChange
  *   The time, the time zone or the 12/24-hour setting was changed.
+ * @property {(callback: () => void) => () => void} onBackPress
+ *   While subscribed, Back does nothing else.
+ * @property {(theme: string) => Promise<void>} setTheme
+ *   One of THEME, for what Android draws: the time picker and system bars.
  * @property {(isRunning: boolean, endsAt: ?number) => Promise<void>} setFocusTile
  * @property {(packageName: string) => Promise<void>} openNotificationSettings
  * @property {() => Promise<void>} openAppInfo Feltbell's own App info screen.

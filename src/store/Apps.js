@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {LOG, OWN_PACKAGE} from '../Constants';
 import {byPackage, DEFAULT_RULE} from '../rules/AppRules';
-import {foldFields} from '../rules/Folding';
+import {foldFields, foldText} from '../rules/Folding';
 import {attempt} from './Diagnostics';
 import {selectAppRules, selectSeenApps} from './Selectors';
 import {statusChanged} from './StatusSlice';
@@ -27,13 +27,24 @@ export const selectApps = createSelector(
     const collator = new Intl.Collator();
     return [...byPackage([...seen.values(), ...(installed ?? [])]).values()]
       .filter(app => app.packageName !== OWN_PACKAGE)
-      .map(app => ({...app, folded: foldFields([app.label, app.packageName])}))
       .sort((a, b) => collator.compare(a.label, b.label));
   },
 );
 
+export const searchApps = (apps, search) => {
+  const term = foldText(search);
+  return term
+    ? apps.filter(app =>
+        foldFields([app.label, app.packageName]).includes(term),
+      )
+    : apps;
+};
+
 export const selectAppsByPackage = createSelector(selectApps, byPackage);
 export const selectRulesByPackage = createSelector(selectAppRules, byPackage);
+
+export const selectIconOf = (state, packageName) =>
+  selectAppsByPackage(state).get(packageName)?.icon;
 
 export const selectRuleOf = (state, packageName) =>
   selectRulesByPackage(state).get(packageName) ?? DEFAULT_RULE;

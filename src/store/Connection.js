@@ -16,12 +16,10 @@ const askAndroid = async (dispatch, getState, {listener}) => {
 /** Asks Android about access and the connection. Access ends onboarding. */
 export const checkListener = () => async (dispatch, getState) => {
   const answer = await dispatch(attempt(LOG.DEVICE_FAILED, askAndroid));
-  dispatch(statusChanged({listener: answer ?? LISTENER.DISCONNECTED}));
-  if (
-    answer &&
-    answer !== LISTENER.NO_ACCESS &&
-    !selectSettings(getState()).onboardingDone
-  ) {
+  const listener = answer ?? LISTENER.DISCONNECTED;
+  const hasAccess = listener !== LISTENER.NO_ACCESS;
+  dispatch(statusChanged({listener, ...(hasAccess && {isPastGate: true})}));
+  if (hasAccess && !selectSettings(getState()).onboardingDone) {
     await dispatch(
       editQuietly(({settings}) => ({
         settings: {...settings, onboardingDone: true},

@@ -15,6 +15,9 @@ export const openBatterySettings = () =>
 export const openNotificationSettings = packageName =>
   ask(({system}) => system.openNotificationSettings(packageName));
 export const copyText = text => ask(({system}) => system.copyText(text));
+export const applyTheme = theme => ask(({system}) => system.setTheme(theme));
+export const watchBackButton = callback =>
+  ask(({system}) => system.onBackPress(callback));
 export const watchReminder = callback =>
   ask(({reminder}) => reminder.onOpened(callback));
 

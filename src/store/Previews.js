@@ -1,6 +1,5 @@
 import {byPackage} from '../rules/AppRules';
-import {decide, returnTime} from '../rules/Decision';
-import {readEvent} from '../rules/Events';
+import {decide} from '../rules/Decision';
 import {foldText} from '../rules/Folding';
 import {compileKeywords} from '../rules/Keywords';
 import {NO_SESSION} from '../rules/Sessions';
@@ -11,23 +10,6 @@ import {selectAppRules, selectListener, selectRules} from './Selectors';
 
 const SHOWN_MATCHES = 5;
 const CANDIDATES = 200;
-
-/** What would happen to a notification at `postedAt`. Nothing is stored. */
-export const testNotification =
-  fields =>
-  (dispatch, getState, {clock}) => {
-    const event = readEvent({key: 'test', ...fields});
-    const verdict = decide(
-      event,
-      selectRules(getState()),
-      event.postedAt,
-      clock.utcOffset,
-    );
-    const returnsAt = verdict.isHidden
-      ? returnTime(event, verdict, event.postedAt, clock.utcOffset)
-      : null;
-    return {...verdict, returnsAt};
-  };
 
 /**
  * The newest notifications, showing and in History, that this keyword would

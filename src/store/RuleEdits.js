@@ -34,11 +34,15 @@ const changeAppRules = (packageNames, change) => (dispatch, getState) =>
     }),
   );
 
-/** Sets these fields on each app's rule. Resolves to the thunk that undoes it. */
-export const setAppRules = (packageNames, fields) => async dispatch => {
+/**
+ * Sets fields on each app's rule: `change` is those fields, or makes them from
+ * the rule. Resolves to the thunk that undoes it.
+ */
+export const setAppRules = (packageNames, change) => async dispatch => {
   const before = new Map();
   await dispatch(
     changeAppRules(packageNames, (rule, packageName) => {
+      const fields = typeof change === 'function' ? change(rule) : change;
       before.set(
         packageName,
         Object.fromEntries(Object.keys(fields).map(name => [name, rule[name]])),
@@ -53,9 +57,6 @@ export const setAppRules = (packageNames, fields) => async dispatch => {
 
 export const addAppsToSchedule = (packageNames, id) =>
   changeAppRules(packageNames, rule => withSchedule(rule, id));
-
-export const removeAppFromSchedule = (packageName, id) =>
-  changeAppRules([packageName], rule => withoutSchedule(rule, id));
 
 // A draft with an id changes just its fields of that item; any other is new.
 const put = (list, draft, now, check) => {

@@ -14,6 +14,7 @@ export const selectLog = state => state.saved.log;
 
 export const selectStorage = state => state.status.storage;
 export const selectIsReady = state => state.status.storage === STORAGE.READY;
+export const selectIsInFront = state => state.status.isInFront;
 export const selectListener = state => state.status.listener;
 export const selectHistoryRevision = state => state.status.historyRevision;
 

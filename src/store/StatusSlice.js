@@ -11,6 +11,7 @@ const slice = createSlice({
     installedApps: null,
     hasAppsFailed: false,
     isInFront: true,
+    isPastGate: false,
     waitingRows: 0,
     historyRevision: 0,
     historyEdits: 0,

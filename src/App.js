@@ -1,0 +1,37 @@
+import React, {useEffect} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import RenderGuard from './components/RenderGuard';
+import {LOG} from './Constants';
+import Navigation from './Navigation';
+import NoticeHost from './screens/common/NoticeHost';
+import ThemeProvider from './screens/common/ThemeProvider';
+import {TimePickerContext} from './screens/common/TimeField';
+import {record} from './store/Diagnostics';
+import {watchPhone} from './store/Lifecycle';
+
+const App = ({store, TimePicker}) => {
+  useEffect(() => store.dispatch(watchPhone()), [store]);
+
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemeProvider>
+            <RenderGuard
+              onError={() => store.dispatch(record(LOG.SCREEN_FAILED))}>
+              <TimePickerContext value={TimePicker}>
+                <NoticeHost>
+                  <Navigation />
+                </NoticeHost>
+              </TimePickerContext>
+            </RenderGuard>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+};
+
+export default App;

@@ -1,0 +1,52 @@
+import {useEffect, useReducer, useState} from 'react';
+import {useStore} from 'react-redux';
+import {selectHistoryRevision} from '../store/Selectors';
+import useIsVisible from './useIsVisible';
+
+/**
+ * Runs a memoised thunk while the screen is visible, and again when history or
+ * `refreshKey` changes. A flood of changes runs it once at a time, and the
+ * answer to an earlier query is dropped. `data` stays until the next answer.
+ */
+const useQuery = (query, refreshKey) => {
+  const store = useStore();
+  const isVisible = useIsVisible();
+  const [result, setResult] = useState({});
+  const [tries, retry] = useReducer(count => count + 1, 0);
+
+  useEffect(() => {
+    if (!isVisible || !query) {
+      return undefined;
+    }
+    let isWanted = true;
+    let isBusy = false;
+    let answered = null;
+    const refresh = async () => {
+      const revision = selectHistoryRevision(store.getState());
+      if (isBusy || revision === answered) {
+        return;
+      }
+      isBusy = true;
+      const answer = await store.dispatch(query).then(
+        data => ({data}),
+        () => ({hasFailed: true}),
+      );
+      isBusy = false;
+      answered = revision;
+      if (isWanted) {
+        setResult(answer);
+        refresh();
+      }
+    };
+    refresh();
+    const unsubscribe = store.subscribe(refresh);
+    return () => {
+      isWanted = false;
+      unsubscribe();
+    };
+  }, [store, query, isVisible, refreshKey, tries]);
+
+  return {...result, retry};
+};
+
+export default useQuery;

@@ -1,0 +1,43 @@
+import React, {useEffect, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import Mark from '../components/Mark';
+import Page from '../components/Page';
+import Screen from './common/Screen';
+import Activity from './home/Activity';
+import FirstSteps from './home/FirstSteps';
+import FocusButtons from './home/FocusButtons';
+import PauseButton from './home/PauseButton';
+import Recap from './home/Recap';
+import StateCard from './home/StateCard';
+import StorageWarning from './common/StorageWarning';
+import ListenerWarning from './common/ListenerWarning';
+
+const HomeScreen = ({route}) => {
+  const page = useRef(null);
+  const recapOpenedAt = route.params?.recapOpenedAt;
+
+  useEffect(() => {
+    page.current.scrollTo({y: 0, animated: false});
+  }, [recapOpenedAt]);
+
+  return (
+    <Screen
+      title="Feltbell"
+      leading={<Mark size={28} style={styles.mark} />}
+      actions={<PauseButton />}>
+      <Page ref={page}>
+        <StorageWarning />
+        <ListenerWarning />
+        <StateCard />
+        <FocusButtons />
+        <Recap />
+        <FirstSteps />
+        <Activity />
+      </Page>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({mark: {marginStart: 14, marginEnd: 8}});
+
+export default HomeScreen;

@@ -1,0 +1,74 @@
+import React, {useState} from 'react';
+import {useSelector} from 'react-redux';
+import Banner from '../../components/Banner';
+import MessageDialog from '../../components/MessageDialog';
+import {STORAGE} from '../../Constants';
+import useAction from '../../hooks/useAction';
+import {openApp} from '../../store/Lifecycle';
+import {resetUnreadable} from '../../store/Loading';
+import {selectStorage} from '../../store/Selectors';
+import {countOfEntries, listNames} from '../../wording/Counts';
+
+const PART_NAMES = {
+  settings: 'settings',
+  appRules: 'app rules',
+  schedules: 'schedules',
+  keywords: 'keywords',
+  focus: 'Focus session',
+  pause: 'pause',
+};
+
+const StorageWarning = () => {
+  const act = useAction();
+  const storage = useSelector(selectStorage);
+  const unreadable = useSelector(state => state.status.unreadable);
+  const waitingRows = useSelector(state => state.status.waitingRows);
+  const [isAsking, setIsAsking] = useState(false);
+  const retry = {label: 'Try again', onPress: () => act(openApp())};
+  const reset = {label: 'Start over', onPress: () => setIsAsking(true)};
+
+  if (storage === STORAGE.NEWER) {
+    return (
+      <Banner
+        title="Your data is from a newer Feltbell"
+        text="Nothing is hidden or changed until you update the app."
+      />
+    );
+  }
+  if (storage === STORAGE.UNREADABLE) {
+    const parts = listNames(
+      unreadable.map(name => PART_NAMES[name]),
+      Infinity,
+    );
+    return (
+      <>
+        <Banner
+          title="Your rules could not be read"
+          text="Nothing is being hidden, and what is stored has been left as it is."
+          actions={parts ? [reset, retry] : [retry]}
+        />
+        {isAsking && (
+          <MessageDialog
+            isDestructive
+            title="Start over?"
+            message={`This erases only what cannot be read: your ${parts}. History and everything else are kept.`}
+            confirmLabel="Start over"
+            onConfirm={() => act(resetUnreadable())}
+            onClose={() => setIsAsking(false)}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    waitingRows > 0 && (
+      <Banner
+        title="History cannot be saved"
+        text={`${countOfEntries(waitingRows)} waiting. Free some space on the phone before you restart it.`}
+        actions={[retry]}
+      />
+    )
+  );
+};
+
+export default React.memo(StorageWarning);

@@ -1,0 +1,3 @@
+/** The list without the item if it has it, and otherwise with it. */
+export const toggled = (list, item) =>
+  list.includes(item) ? list.filter(other => other !== item) : [...list, item];

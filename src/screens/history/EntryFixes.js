@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import {useSelector} from 'react-redux';
+import Group from '../../components/Group';
+import LinkRow from '../../components/LinkRow';
+import Row from '../../components/Row';
+import {ACTION, MAX_KEYWORD_LENGTH} from '../../Constants';
+import useAction from '../../hooks/useAction';
+import {selectRuleOf} from '../../store/Apps';
+import {setAppRules} from '../../store/RuleEdits';
+
+const suggestWord = ({messages, title, text}) =>
+  Array.from(messages[messages.length - 1]?.sender || title || text || '')
+    .slice(0, MAX_KEYWORD_LENGTH)
+    .join('');
+
+const EntryFixes = ({entry}) => {
+  const {packageName, appLabel} = entry;
+  const act = useAction();
+  const navigation = useNavigation();
+  const isPriority = useSelector(
+    state => selectRuleOf(state, packageName).isPriority,
+  );
+
+  const makePriority = () =>
+    act(setAppRules([packageName], {isPriority: true}), {
+      toNotice: undo => ({text: `${appLabel} is now Priority`, undo}),
+    });
+  const allowWord = () =>
+    navigation.navigate('KeywordEditor', {
+      keyword: {
+        text: suggestWord(entry),
+        action: ACTION.ALLOW,
+        packages: [packageName],
+      },
+    });
+
+  return (
+    <Group title="Should it have shown?">
+      {isPriority ? (
+        <Row
+          icon="star"
+          title="This app is Priority"
+          detail="It always notifies"
+        />
+      ) : (
+        <Row
+          icon="star-outline"
+          title="Make this app Priority"
+          detail="All its notifications will show"
+          onPress={makePriority}
+        />
+      )}
+      <LinkRow
+        icon="verified"
+        title="Always allow…"
+        detail="Let through a sender or a word"
+        onPress={allowWord}
+      />
+    </Group>
+  );
+};
+
+export default React.memo(EntryFixes);

@@ -1,0 +1,43 @@
+import React, {useCallback} from 'react';
+import {StyleSheet} from 'react-native';
+import Badge from '../../components/Badge';
+import Heading from '../../components/Heading';
+import LongPressable from '../../components/LongPressable';
+import {formatNumber} from '../../wording/Counts';
+import {REASONS} from '../../wording/Rules';
+import NotificationSummary from '../common/NotificationSummary';
+
+/** An entry in the list, under a `heading` if it is the first of its day. */
+const EntryRow = ({entry, heading, time, search, isNew, onOpen, onDelete}) => {
+  const remove = useCallback(() => onDelete(entry), [onDelete, entry]);
+  const query = {text: search};
+  return (
+    <>
+      {heading && <Heading style={styles.heading}>{heading}</Heading>}
+      <LongPressable
+        testID="entry"
+        actionLabel="Delete"
+        onPress={() => onOpen(entry)}
+        onLongPress={remove}>
+        <NotificationSummary
+          item={entry}
+          query={query}
+          appQuery={query}
+          time={time}>
+          {isNew && <Badge label="New" tone="primary" />}
+          {entry.repeatCount > 1 && (
+            <Badge label={`×${formatNumber(entry.repeatCount)}`} tone="plain" />
+          )}
+          {entry.isNotRemoved && <Badge label="Not removed" tone="error" />}
+          <Badge {...REASONS[entry.reason]} />
+        </NotificationSummary>
+      </LongPressable>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4},
+});
+
+export default React.memo(EntryRow);

@@ -1,0 +1,18 @@
+import React from 'react';
+import {useSelector} from 'react-redux';
+import AppCountRow from '../../components/AppCountRow';
+import {selectAppsByPackage} from '../../store/Apps';
+
+const AppCounts = ({totals, onPress}) => {
+  const apps = useSelector(selectAppsByPackage);
+  return totals.map(total => (
+    <AppCountRow
+      key={total.packageName}
+      {...total}
+      {...apps.get(total.packageName)}
+      onPress={() => onPress(total)}
+    />
+  ));
+};
+
+export default React.memo(AppCounts);

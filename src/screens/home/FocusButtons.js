@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import {View} from 'react-native';
+import Icon from '../../components/Icon';
+import Label from '../../components/Label';
+import Section from '../../components/Section';
+import Tile from '../../components/Tile';
+import useAction from '../../hooks/useAction';
+import useSession from '../../hooks/useSession';
+import {selectFocus} from '../../store/Selectors';
+import {startFocus} from '../../store/Sessions';
+import shared from '../../Styles';
+
+const LENGTHS = [
+  {minutes: 25, label: '25 min', icon: 'timelapse'},
+  {minutes: 60, label: '1 h', icon: 'hourglass-top'},
+  {minutes: null, label: 'Until stopped', icon: 'all-inclusive'},
+];
+
+const FocusButtons = () => {
+  const act = useAction();
+  const navigation = useNavigation();
+  const focus = useSession(selectFocus);
+  const start = async minutes =>
+    (await act(startFocus(minutes))) && navigation.navigate('Focus');
+  return (
+    <Section title={focus ? 'Restart Focus' : 'Start Focus'}>
+      <View style={shared.wrap}>
+        {LENGTHS.map(({minutes, label, icon}) => (
+          <Tile key={label} onPress={() => start(minutes)}>
+            <Icon name={icon} color="primary" />
+            <Label kind="label">{label}</Label>
+          </Tile>
+        ))}
+      </View>
+    </Section>
+  );
+};
+
+export default React.memo(FocusButtons);

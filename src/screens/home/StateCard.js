@@ -1,0 +1,121 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import {useSelector} from 'react-redux';
+import StatePanel from '../../components/StatePanel';
+import {DAY, LISTENER} from '../../Constants';
+import useAction from '../../hooks/useAction';
+import useClock from '../../hooks/useClock';
+import useFormats from '../../hooks/useFormats';
+import useQuietHours from '../../hooks/useQuietHours';
+import useSession from '../../hooks/useSession';
+import {isSilencedBy} from '../../rules/AppRules';
+import {selectListedRules} from '../../store/Apps';
+import {
+  selectFocus,
+  selectIsReady,
+  selectListener,
+  selectPause,
+  selectSettings,
+} from '../../store/Selectors';
+import {resumeFiltering, stopFocus} from '../../store/Sessions';
+import {listLabels} from '../../wording/Counts';
+import {ACCESS, describeFocus} from '../../wording/Status';
+import FocusHeadline from './FocusHeadline';
+
+const NORMAL = {
+  tone: 'soft',
+  icon: 'notifications-none',
+  headline: 'Normal',
+  text: 'Notifications show, unless one of your rules hides them.',
+};
+const STOPPED = {
+  tone: 'plain',
+  icon: 'do-not-disturb-off',
+  headline: 'Not filtering',
+  text: 'Every notification shows for now.',
+};
+
+const StateCard = () => {
+  const act = useAction();
+  const navigation = useNavigation();
+  const clock = useClock();
+  const formats = useFormats();
+  const listener = useSelector(selectListener);
+  const isReady = useSelector(selectIsReady);
+  const settings = useSelector(selectSettings);
+  const rules = useSelector(selectListedRules);
+  const focus = useSession(selectFocus);
+  const pause = useSession(selectPause);
+  const quiet = useQuietHours();
+
+  const until = instant =>
+    `until ${instant - clock.now() < DAY ? formats.time(instant) : formats.moment(instant)}`;
+
+  const describe = () => {
+    if (listener !== LISTENER.WORKING || !isReady) {
+      return STOPPED;
+    }
+    if (pause) {
+      const headline = `Filtering paused ${pause.endsAt ? until(pause.endsAt) : 'until you resume'}`;
+      return {
+        tone: 'sand',
+        icon: 'pause-circle-outline',
+        headline,
+        text: STOPPED.text,
+      };
+    }
+    if (focus) {
+      const headline = focus.endsAt ? (
+        <FocusHeadline focus={focus} />
+      ) : (
+        'Focus active – until stopped'
+      );
+      return {
+        tone: 'teal',
+        icon: 'timelapse',
+        headline,
+        text: describeFocus(settings),
+      };
+    }
+    if (quiet) {
+      const silenced = rules.filter(rule =>
+        quiet.schedules.some(schedule => isSilencedBy(rule, schedule)),
+      );
+      return {
+        tone: 'blue',
+        icon: 'bedtime',
+        headline: `Quiet Hours active ${quiet.endsAt ? until(quiet.endsAt) : 'all week'}`,
+        text:
+          silenced.length > 0
+            ? `Silencing ${listLabels(silenced)}.`
+            : 'No app is silenced yet. Add some under Schedules.',
+      };
+    }
+    return NORMAL;
+  };
+
+  const actions = [
+    pause && {
+      label: 'Resume',
+      icon: 'play-arrow',
+      tone: 'primary',
+      onPress: () => act(resumeFiltering()),
+    },
+    focus && {
+      label: 'Stop Focus',
+      icon: 'stop',
+      tone: 'primary',
+      onPress: () => act(stopFocus()),
+    },
+    focus && {
+      label: 'Show countdown',
+      onPress: () => navigation.navigate('Focus'),
+    },
+  ].filter(Boolean);
+
+  return (
+    <StatePanel {...describe()} access={ACCESS[listener]} actions={actions} />
+  );
+};
+
+export default React.memo(StateCard);

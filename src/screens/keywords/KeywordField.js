@@ -1,0 +1,18 @@
+import React from 'react';
+import Field from '../../components/Field';
+
+export const NEW_KEYWORD = {text: '', wholeWord: false, packages: null};
+
+const KeywordField = ({form, ...props}) => (
+  <Field
+    label="Word or phrase"
+    autoCapitalize="none"
+    autoCorrect={false}
+    value={form.draft.text}
+    error={form.errors.text}
+    onChangeText={text => form.change({text})}
+    {...props}
+  />
+);
+
+export default KeywordField;

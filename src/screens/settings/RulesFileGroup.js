@@ -1,0 +1,47 @@
+import React, {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import Group from '../../components/Group';
+import MessageDialog from '../../components/MessageDialog';
+import Row from '../../components/Row';
+import useAction, {describeError} from '../../hooks/useAction';
+import {exportRules, previewImport} from '../../store/Transfer';
+import ImportDialog from './ImportDialog';
+
+const RulesFileGroup = () => {
+  const act = useAction();
+  const dispatch = useDispatch();
+  const [preview, setPreview] = useState(null);
+  const [refusal, setRefusal] = useState(null);
+
+  const save = () =>
+    act(exportRules(), {
+      toNotice: isSaved => isSaved && {text: 'Rules exported'},
+    });
+  const pick = () =>
+    dispatch(previewImport()).then(setPreview, error =>
+      setRefusal(describeError(error)),
+    );
+
+  return (
+    <>
+      <Group
+        title="Rules file"
+        note="Nothing is backed up. The file holds your rules and settings, never History.">
+        <Row icon="file-upload" title="Export rules" onPress={save} />
+        <Row icon="file-download" title="Import rules" onPress={pick} />
+      </Group>
+      {preview && (
+        <ImportDialog {...preview} onClose={() => setPreview(null)} />
+      )}
+      {refusal && (
+        <MessageDialog
+          title="Nothing was imported"
+          message={refusal}
+          onClose={() => setRefusal(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default React.memo(RulesFileGroup);

@@ -1,0 +1,40 @@
+import React, {useState} from 'react';
+import {useSelector} from 'react-redux';
+import AppIcon from '../../components/AppIcon';
+import Group from '../../components/Group';
+import LinkRow from '../../components/LinkRow';
+import {selectApps, selectIconOf} from '../../store/Apps';
+import AppListDialog from '../common/AppListDialog';
+
+const SenderApp = ({app, onChange}) => {
+  const apps = useSelector(selectApps);
+  const icon = useSelector(state => selectIconOf(state, app.packageName));
+  const [isChoosing, setIsChoosing] = useState(false);
+  const choose = packageName => {
+    setIsChoosing(false);
+    onChange(apps.find(each => each.packageName === packageName));
+  };
+  return (
+    <>
+      <Group>
+        <LinkRow
+          leading={<AppIcon icon={icon} label={app.label} />}
+          title={app.label}
+          detail="Choose another app"
+          onPress={() => setIsChoosing(true)}
+        />
+      </Group>
+      {isChoosing && (
+        <AppListDialog
+          title="Choose an app"
+          apps={apps}
+          isChosen={name => name === app.packageName}
+          onChoose={choose}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default React.memo(SenderApp);
