@@ -34,24 +34,16 @@ export const toEntry = (event, {step, keyword, schedule}, now, returnsAt) => {
 /** Progress and persistent notifications report a state, not a message. */
 export const isStatus = entry => entry.hasProgress || entry.isOngoing;
 
+export const contentOf = ({title, text, bigText, subText, lines, messages}) =>
+  JSON.stringify([title, text, bigText, subText, lines, messages]);
+
 /** Equal for the sightings that may share a row. */
-export const identityOf = entry => {
-  const {packageName, notificationKey, title, text, bigText, subText} = entry;
-  return JSON.stringify(
-    isStatus(entry)
-      ? [packageName, notificationKey]
-      : [
-          packageName,
-          notificationKey,
-          title,
-          text,
-          bigText,
-          subText,
-          entry.lines,
-          entry.messages,
-        ],
-  );
-};
+export const identityOf = (entry, content = contentOf(entry)) =>
+  [
+    entry.packageName,
+    entry.notificationKey,
+    isStatus(entry) ? '' : content,
+  ].join('\n');
 
 /**
  * What a stored entry becomes after another sighting of the same identity: the

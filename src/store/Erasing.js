@@ -2,6 +2,7 @@ import {LOG} from '../Constants';
 import {expiredFilter} from '../rules/Retention';
 import {compact, eraseEntries, eraseEntry} from '../services/history/Erasing';
 import {restoreEntry} from '../services/history/Saving';
+import {reclaimSpace} from '../services/history/Texts';
 import {attempt} from './Diagnostics';
 import {selectIsReady, selectSettings} from './Selectors';
 import {historyEdited, statusChanged} from './StatusSlice';
@@ -33,12 +34,17 @@ export const clearHistory =
 
 const purge = async (dispatch, getState, {clock, history}) => {
   // Unread settings may say to keep everything.
-  const filter =
-    selectIsReady(getState()) &&
-    expiredFilter(selectSettings(getState()).retention, clock.now());
+  if (!selectIsReady(getState())) {
+    return;
+  }
+  const filter = expiredFilter(
+    selectSettings(getState()).retention,
+    clock.now(),
+  );
   if (filter && (await eraseEntries(history, filter)) > 0) {
     dispatch(historyEdited());
   }
+  await reclaimSpace(history);
 };
 
 export const purgeExpired =

@@ -2,7 +2,7 @@ import {wasMissed} from '../rules/CatchUp';
 import {decide, returnTime} from '../rules/Decision';
 import {toEntry} from '../rules/Entries';
 import {BATCH_SIZE} from '../services/history/Rows';
-import {filterSummaries, readShade} from './Groups';
+import {cameWithHiddenChild, filterSummaries, readShade} from './Groups';
 import {keepEntries, removeSaved} from './Hiding';
 import {noteApps, noteLetThrough, noteZone} from './Notes';
 import {selectMarks, selectRules} from './Selectors';
@@ -68,6 +68,12 @@ export const catchUp =
           ),
         ),
       );
+      // A kill can come between the last child's removal and its summary's.
+      for (const summary of batch.filter(event => event.isGroupSummary)) {
+        if (await dispatch(cameWithHiddenChild(summary))) {
+          missed.add(summary);
+        }
+      }
       await dispatch(filterEvents([...missed]));
       const others = batch.filter(event => !missed.has(event));
       await Promise.all(

@@ -2,7 +2,12 @@ import {LOG, PASS} from '../Constants';
 import {readEvent} from '../rules/Events';
 import {hasSavedChild} from '../services/history/Saving';
 import {attempt} from './Diagnostics';
-import {keepEntries, removeFromShade, removeSaved} from './Hiding';
+import {
+  keepEntries,
+  markNotRemoved,
+  removeFromShade,
+  removeSaved,
+} from './Hiding';
 
 const groupOf = ({packageName, groupKey}) => `${packageName} ${groupKey}`;
 
@@ -14,6 +19,11 @@ export const readShade = (groupKeys = null) =>
       .filter(Boolean),
   );
 
+export const cameWithHiddenChild =
+  summary =>
+  (dispatch, getState, {history}) =>
+    hasSavedChild(history, summary).catch(() => false);
+
 /**
  * Deals with the summaries just posted, and those of the children just hidden.
  * Android removes a summary's children with it, so one with a child showing
@@ -21,8 +31,7 @@ export const readShade = (groupKeys = null) =>
  * stands alone, and is judged like every notification.
  */
 export const filterSummaries =
-  (posted, hiddenChildren, judge) =>
-  async (dispatch, getState, {history}) => {
+  (posted, hiddenChildren, judge) => async dispatch => {
     const groupKeys = new Set(
       [...posted, ...hiddenChildren].map(each => each.groupKey),
     );
@@ -45,7 +54,7 @@ export const filterSummaries =
       const verdict = judge.decide(summary);
       const hadChildren =
         emptied.has(groupOf(summary)) ||
-        (await hasSavedChild(history, summary).catch(() => false));
+        (await dispatch(cameWithHiddenChild(summary)));
       if (hadChildren && (verdict.isHidden || verdict.step === PASS.NO_RULE)) {
         leftovers.push(judge.toEntry(summary, verdict));
       } else if (verdict.isHidden) {
@@ -63,5 +72,6 @@ export const filterSummaries =
     await Promise.all([
       dispatch(removeFromShade(leftovers.filter(isStillChildless))),
       dispatch(removeSaved(kept.filter(isStillChildless))),
+      dispatch(markNotRemoved(kept.filter(entry => !isStillChildless(entry)))),
     ]);
   };

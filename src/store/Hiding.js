@@ -52,14 +52,14 @@ export const removeFromShade =
     return stayed;
   };
 
+export const markNotRemoved = entries => dispatch =>
+  entries.length > 0 &&
+  dispatch(
+    keepEntries(
+      entries.map(entry => ({...entry, isNotRemoved: true, returnsAt: null})),
+    ),
+  );
+
 /** Removes saved entries' notifications, and notes on its row if one stayed. */
-export const removeSaved = entries => async dispatch => {
-  const stayed = await dispatch(removeFromShade(entries));
-  if (stayed.length > 0) {
-    await dispatch(
-      keepEntries(
-        stayed.map(entry => ({...entry, isNotRemoved: true, returnsAt: null})),
-      ),
-    );
-  }
-};
+export const removeSaved = entries => async dispatch =>
+  dispatch(markNotRemoved(await dispatch(removeFromShade(entries))));

@@ -40,14 +40,27 @@ export const loadAppTotals =
   (dispatch, getState, {history}) =>
     countByApp(history, forEveryReason());
 
+// The midnights around the last `count` local days.
+const dayEdges = ({now, utcOffset}, count) => {
+  const first = toLocal(now(), utcOffset).day + 1 - count;
+  const edges = Array.from({length: count + 1}, (_, i) =>
+    fromLocal(first + i, 0, utcOffset),
+  );
+  return {first, edges};
+};
+
+export const countToday =
+  () =>
+  (dispatch, getState, {clock, history}) => {
+    const [from, before] = dayEdges(clock, 1).edges;
+    return countEntries(history, {from, before});
+  };
+
 /** The last seven local days, today last, and the apps hidden in them. */
 export const loadWeek =
   () =>
   async (dispatch, getState, {clock, history}) => {
-    const first = toLocal(clock.now(), clock.utcOffset).day - 6;
-    const edges = Array.from({length: 8}, (_, i) =>
-      fromLocal(first + i, 0, clock.utcOffset),
-    );
+    const {first, edges} = dayEdges(clock, 7);
     const [reasons, apps] = await Promise.all([
       countByReason(history, edges),
       countByApp(history, forEveryReason(edges[0], edges[7])),

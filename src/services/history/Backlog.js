@@ -1,11 +1,10 @@
 import {MAX_WAITING_ROWS} from '../../Constants';
-import {createQueue} from '../Queue';
 import {BATCH_SIZE} from './Rows';
 import {saveSightings} from './Saving';
 
 /** Saves sightings, and holds those that fail until the next save. */
 export const createBacklog = history => {
-  const inTurn = createQueue();
+  const {inTurn} = history;
   const waiting = [];
 
   const trySave = batch =>

@@ -1,16 +1,18 @@
 import {readRows} from './Reading';
 import {BATCH_SIZE} from './Rows';
+import {rebuild, wipeLog} from './Texts';
 
+// A row that has been hidden again since it was read is spared.
 const deleteRows = (history, rows) =>
-  history.transact([
-    {
-      sql: 'DELETE FROM entries WHERE seq = ?',
-      rows: rows.map(({seq}) => [seq]),
-    },
-  ]);
-
-// Secure delete wipes the main file, but the write-ahead log keeps old pages.
-const wipeLog = history => history.query('PRAGMA wal_checkpoint(TRUNCATE)');
+  rows.length > 0 &&
+  history.inTurn(() =>
+    history.transact([
+      {
+        sql: 'DELETE FROM entries WHERE seq = ? AND hiddenAt = ?',
+        rows: rows.map(row => [row.seq, row.hiddenAt]),
+      },
+    ]),
+  );
 
 export const eraseEntry = async (history, entry) => {
   await deleteRows(history, [entry]);
@@ -19,16 +21,19 @@ export const eraseEntry = async (history, entry) => {
 
 /** Deletes batch by batch, so that saves get their turn. Resolves to the count. */
 export const eraseEntries = async (history, filter) => {
-  const nextBatch = below =>
-    readRows(history, {...filter, below}, 'hiddenAt, seq', BATCH_SIZE);
   let count = 0;
-  let rows = await nextBatch();
-  while (rows.length > 0) {
+  let rows = [];
+  do {
+    const below = rows[rows.length - 1];
+    rows = await readRows(
+      history,
+      {...filter, below},
+      'hiddenAt, seq',
+      BATCH_SIZE,
+    );
     await deleteRows(history, rows);
     count += rows.length;
-    rows =
-      rows.length < BATCH_SIZE ? [] : await nextBatch(rows[BATCH_SIZE - 1]);
-  }
+  } while (rows.length === BATCH_SIZE);
   if (count > 0) {
     await wipeLog(history);
   }
@@ -37,7 +42,6 @@ export const eraseEntries = async (history, filter) => {
 
 /** After clearing: gives the space back and deletes any damaged older file. */
 export const compact = async history => {
-  await history.query('VACUUM');
-  await wipeLog(history);
+  await rebuild(history);
   await history.discardSetAside();
 };

@@ -1,6 +1,7 @@
 import {REASON} from '../../Constants';
 import {foldText} from '../../rules/Folding';
 import {PAIR_COLUMNS, pairBits} from './Signatures';
+import {textColumn} from './Texts';
 
 /**
  * Which entries to read, count or delete. Every field is optional.
@@ -108,6 +109,6 @@ export const searchRun = (filter, range) => {
           allOf([clause('reason = ?', span.reason), timeRange(span)]),
         ),
       ),
-    clause('instr(folded, ?)', term),
+    clause(`instr(${textColumn('folded')}, ?)`, term),
   ]);
 };

@@ -4,6 +4,11 @@ import {ENTRY_COLUMNS, fromRow} from './Rows';
 const SEARCH_SLICE = 20000;
 const NEWEST_FIRST = 'ORDER BY hiddenAt DESC, seq DESC';
 
+// Rows are added roughly in time order, so seq finds where a slice should end.
+const NEXT_EDGE = `SELECT seq, hiddenAt FROM entries
+  WHERE seq <= IFNULL(?, (SELECT MAX(seq) FROM entries)) - ${SEARCH_SLICE}
+  ORDER BY seq DESC LIMIT 1`;
+
 // Calls `visit` with FROM clauses that cover the filter, newest first, until it
 // returns true. A search goes slice by slice, so a save never waits for long.
 const walk = async (history, filter, visit) => {
@@ -14,18 +19,16 @@ const walk = async (history, filter, visit) => {
   let before = filter.below
     ? filter.below.hiddenAt + 1
     : Number.MAX_SAFE_INTEGER;
-  let isDone = false;
-  while (!isDone) {
-    const [edge] = await history.query(
-      `SELECT hiddenAt FROM entries INDEXED BY byTime WHERE hiddenAt < ?
-        ORDER BY hiddenAt DESC LIMIT 1 OFFSET ${SEARCH_SLICE}`,
-      [before],
-    );
-    isDone =
-      (await visit([searchRun(filter, {from: edge?.hiddenAt, before})])) ||
-      !edge;
-    before = edge?.hiddenAt;
-  }
+  let edge = null;
+  do {
+    [edge] = await history.query(NEXT_EDGE, [edge && edge.seq]);
+    if (!edge || edge.hiddenAt < before) {
+      if (await visit([searchRun(filter, {from: edge?.hiddenAt, before})])) {
+        return;
+      }
+      before = edge?.hiddenAt;
+    }
+  } while (edge);
 };
 
 const selectAll = (history, columns, runs, ending = '') =>

@@ -1,7 +1,7 @@
-import {identityOf} from '../../rules/Entries';
 import {textsOf} from '../../rules/Events';
 import {foldFields} from '../../rules/Folding';
-import {fingerprintOf, PAIR_COLUMNS, pairBits} from './Signatures';
+import {PAIR_COLUMNS, pairBits} from './Signatures';
+import {appendTexts, textColumn} from './Texts';
 
 /** Rows a statement: within SQLite's 999 values, and brief enough to wait for. */
 export const BATCH_SIZE = 500;
@@ -14,21 +14,18 @@ export const FLAG = {
   NOT_REMOVED: 16,
 };
 
-export const ENTRY_COLUMNS = `seq, id, hiddenAt, postedAt, lastPostedAt,
-  returnsAt, repeatCount, flags, reason, reasonDetail, ruleId, packageName,
-  appLabel, notificationKey, groupKey, title, text, bigText, subText, lines,
-  messages`;
+const PLAIN_COLUMNS = `seq, hiddenAt, postedAt, lastPostedAt, returnsAt,
+  repeatCount, flags, reason, reasonDetail, ruleId, packageName, appLabel,
+  notificationKey, groupKey, fingerprint`;
+
+/** What `fromRow` needs. */
+export const ENTRY_COLUMNS = `${PLAIN_COLUMNS}, ${textColumn('content')} AS content`;
 
 export const slotsFor = values => values.map(() => '?').join();
 
-const ALL_COLUMNS = `${ENTRY_COLUMNS}, folded, fingerprint, ${PAIR_COLUMNS}`;
-
-/** Takes `toRow`'s values. It adds the entry, or replaces the one at its seq. */
-export const PUT_ENTRY = `INSERT OR REPLACE INTO entries (${ALL_COLUMNS})
+const ALL_COLUMNS = `${PLAIN_COLUMNS}, textSlot, ${PAIR_COLUMNS}`;
+const INSERT_ENTRY = `INSERT INTO entries (${ALL_COLUMNS})
   VALUES (${slotsFor(ALL_COLUMNS.split(','))})`;
-
-const packList = list => (list.length > 0 ? JSON.stringify(list) : null);
-const unpackList = json => (json === null ? [] : JSON.parse(json));
 
 const packFlags = entry =>
   (entry.isGroupSummary && FLAG.SUMMARY) |
@@ -37,45 +34,66 @@ const packFlags = entry =>
   (entry.isCut && FLAG.CUT) |
   (entry.isNotRemoved && FLAG.NOT_REMOVED);
 
-export const toRow = (
-  entry,
-  fingerprint = fingerprintOf(identityOf(entry)),
-) => {
-  const folded = foldFields(textsOf(entry).concat(entry.appLabel));
+/**
+ * Statements that write each `{entry, content, fingerprint}`. One that has a
+ * seq replaces that row; a new one takes the number of its text's slot.
+ */
+export const putEntries = (items, lastSlot) => {
+  const texts = [];
+  const rows = items.map(({entry, content, fingerprint}, i) => {
+    const slot = lastSlot + 1 + i;
+    const folded = foldFields(textsOf(entry).concat(entry.appLabel));
+    texts.push([slot, folded, content]);
+    return [
+      entry.seq ?? slot,
+      entry.hiddenAt,
+      entry.postedAt,
+      entry.lastPostedAt,
+      entry.returnsAt,
+      entry.repeatCount,
+      packFlags(entry),
+      entry.reason,
+      entry.reasonDetail,
+      entry.ruleId,
+      entry.packageName,
+      entry.appLabel,
+      entry.notificationKey,
+      entry.groupKey,
+      fingerprint,
+      slot,
+    ].concat(pairBits(folded));
+  });
+  const replaced = items
+    .filter(({entry}) => entry.seq)
+    .map(({entry}) => [entry.seq]);
   return [
-    entry.seq,
-    entry.id,
-    entry.hiddenAt,
-    entry.postedAt,
-    entry.lastPostedAt,
-    entry.returnsAt,
-    entry.repeatCount,
-    packFlags(entry),
-    entry.reason,
-    entry.reasonDetail,
-    entry.ruleId,
-    entry.packageName,
-    entry.appLabel,
-    entry.notificationKey,
-    entry.groupKey,
-    entry.title,
-    entry.text,
-    entry.bigText,
-    entry.subText,
-    packList(entry.lines),
-    packList(entry.messages),
-    folded,
-    fingerprint,
-  ].concat(pairBits(folded));
+    {sql: 'DELETE FROM entries WHERE seq = ?', rows: replaced},
+    {sql: INSERT_ENTRY, rows},
+    ...appendTexts(texts),
+  ];
 };
 
-export const fromRow = ({flags, ...row}) => ({
-  ...row,
-  lines: unpackList(row.lines),
-  messages: unpackList(row.messages),
-  isGroupSummary: Boolean(flags & FLAG.SUMMARY),
-  isOngoing: Boolean(flags & FLAG.ONGOING),
-  hasProgress: Boolean(flags & FLAG.PROGRESS),
-  isCut: Boolean(flags & FLAG.CUT),
-  isNotRemoved: Boolean(flags & FLAG.NOT_REMOVED),
-});
+const toHex = (number, digits) => number.toString(16).padStart(digits, '0');
+
+// A version 8 UUID. No seq is ever used twice, so it takes no room to store.
+const idOf = (seq, fingerprint) =>
+  `${toHex(fingerprint >>> 0, 8)}-0000-8000-8000-${toHex(seq, 12)}`;
+
+export const fromRow = ({flags, content, fingerprint, ...row}) => {
+  const [title, text, bigText, subText, lines, messages] = JSON.parse(content);
+  return {
+    id: idOf(row.seq, fingerprint),
+    ...row,
+    title,
+    text,
+    bigText,
+    subText,
+    lines,
+    messages,
+    isGroupSummary: Boolean(flags & FLAG.SUMMARY),
+    isOngoing: Boolean(flags & FLAG.ONGOING),
+    hasProgress: Boolean(flags & FLAG.PROGRESS),
+    isCut: Boolean(flags & FLAG.CUT),
+    isNotRemoved: Boolean(flags & FLAG.NOT_REMOVED),
+  };
+};

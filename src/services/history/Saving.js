@@ -1,8 +1,8 @@
-import uuid from 'react-native-uuid';
 import {GROUP_WINDOW} from '../../Constants';
-import {absorb, identityOf} from '../../rules/Entries';
-import {ENTRY_COLUMNS, FLAG, fromRow, PUT_ENTRY, slotsFor, toRow} from './Rows';
+import {absorb, contentOf, identityOf} from '../../rules/Entries';
+import {ENTRY_COLUMNS, FLAG, fromRow, putEntries, slotsFor} from './Rows';
 import {fingerprintOf} from './Signatures';
+import {readTextCounts} from './Texts';
 
 const NEAR_IN_GROUP = `FROM entries INDEXED BY byGroup
   WHERE groupKey = ?1 AND packageName = ?2
@@ -10,6 +10,10 @@ const NEAR_IN_GROUP = `FROM entries INDEXED BY byGroup
 
 const DROP_SUMMARIES = `DELETE ${NEAR_IN_GROUP}
   AND flags & ${FLAG.SUMMARY} AND postedAt >= ?3 - ${GROUP_WINDOW}`;
+
+// Of several snoozed under one key, Android brings back only the last.
+const FORGET_REPLACED = `UPDATE entries SET returnsAt = NULL
+  WHERE returnsAt IS NOT NULL AND notificationKey = ? AND lastPostedAt < ?`;
 
 // For each group, the runs of time in which its children were posted.
 const childRuns = sightings => {
@@ -35,6 +39,29 @@ const childRuns = sightings => {
   return runs.map(run => [run.groupKey, run.packageName, run.first, run.last]);
 };
 
+const describe = entry => {
+  const content = contentOf(entry);
+  const identity = identityOf(entry, content);
+  return {entry, content, identity, fingerprint: fingerprintOf(identity)};
+};
+
+// The rows to write, given the latest stored entry of each identity.
+const mergeRepeats = (sightings, stored) => {
+  const latest = new Map(stored.map(item => [item.identity, item]));
+  const changed = new Set();
+  sightings.forEach(sighting => {
+    const known = latest.get(sighting.identity);
+    const merged = known && absorb(known.entry, sighting.entry);
+    if (!merged) {
+      latest.set(sighting.identity, sighting);
+      changed.add(sighting);
+    } else if (merged !== known.entry) {
+      changed.add(Object.assign(known, describe(merged)));
+    }
+  });
+  return Array.from(changed);
+};
+
 const findLatest = async (history, fingerprints) => {
   const rows = await history.query(
     `SELECT ${ENTRY_COLUMNS} FROM entries WHERE seq IN (
@@ -42,45 +69,42 @@ const findLatest = async (history, fingerprints) => {
       WHERE fingerprint IN (${slotsFor(fingerprints)}) GROUP BY fingerprint)`,
     fingerprints,
   );
-  return new Map(rows.map(fromRow).map(entry => [identityOf(entry), entry]));
+  return rows.map(fromRow).map(describe);
 };
 
 /**
  * Saves up to BATCH_SIZE sightings in one transaction. A repeat joins its row,
- * and a summary's row gives way to children that came with it.
+ * and a summary's row gives way to children that came with it. Call it in
+ * the history's turn.
  */
 export const saveSightings = async (history, sightings) => {
-  const identities = sightings.map(identityOf);
-  const fingerprints = identities.map(fingerprintOf);
-  const latest = await findLatest(history, fingerprints);
-  const changed = new Map();
-  sightings.forEach((sighting, i) => {
-    const stored = latest.get(identities[i]);
-    const entry = (stored && absorb(stored, sighting)) ?? {
-      seq: null,
-      id: uuid.v4(),
-      ...sighting,
-    };
-    if (entry !== stored) {
-      latest.set(identities[i], entry);
-      changed.set(entry.id, {entry, fingerprint: fingerprints[i]});
-    }
-  });
-  if (changed.size > 0) {
-    const rows = Array.from(changed.values(), ({entry, fingerprint}) =>
-      toRow(entry, fingerprint),
-    );
-    await history.transact(
-      [
-        {sql: PUT_ENTRY, rows},
-        {sql: DROP_SUMMARIES, rows: childRuns(sightings)},
-      ].filter(statement => statement.rows.length > 0),
-    );
+  const described = sightings.map(describe);
+  const [stored, {lastSlot}] = await Promise.all([
+    findLatest(
+      history,
+      described.map(item => item.fingerprint),
+    ),
+    readTextCounts(history),
+  ]);
+  const items = mergeRepeats(described, stored);
+  if (items.length > 0) {
+    const snoozed = sightings.filter(({returnsAt}) => returnsAt !== null);
+    await history.transact([
+      ...putEntries(items, lastSlot),
+      {sql: DROP_SUMMARIES, rows: childRuns(sightings)},
+      {
+        sql: FORGET_REPLACED,
+        rows: snoozed.map(each => [each.notificationKey, each.postedAt]),
+      },
+    ]);
   }
 };
 
 export const restoreEntry = (history, entry) =>
-  history.transact([{sql: PUT_ENTRY, rows: [toRow(entry)]}]);
+  history.inTurn(async () => {
+    const {lastSlot} = await readTextCounts(history);
+    await history.transact(putEntries([describe(entry)], lastSlot));
+  });
 
 /** Whether a child that came with this summary has been saved. */
 export const hasSavedChild = async (

@@ -1,10 +1,11 @@
 import {STORAGE_FORMAT} from '../../Constants';
+import {createQueue} from '../Queue';
 import {PAIR_COLUMNS} from './Signatures';
+import {CREATE_TEXTS} from './Texts';
 
 const CREATE = [
   `CREATE TABLE entries (
-    seq INTEGER PRIMARY KEY AUTOINCREMENT,
-    id TEXT NOT NULL,
+    seq INTEGER PRIMARY KEY,
     hiddenAt INTEGER NOT NULL,
     postedAt INTEGER NOT NULL,
     lastPostedAt INTEGER NOT NULL,
@@ -18,17 +19,12 @@ const CREATE = [
     appLabel TEXT NOT NULL,
     notificationKey TEXT NOT NULL,
     groupKey TEXT,
-    folded TEXT NOT NULL,
-    title TEXT,
-    text TEXT,
-    bigText TEXT,
-    subText TEXT,
-    lines TEXT,
-    messages TEXT,
+    textSlot INTEGER NOT NULL,
     fingerprint INTEGER NOT NULL,
     ${PAIR_COLUMNS.map(column => `${column} INTEGER NOT NULL`)}
   )`,
-  `CREATE INDEX byTime ON entries (hiddenAt, seq, ${PAIR_COLUMNS})`,
+  ...CREATE_TEXTS,
+  `CREATE INDEX byTime ON entries (hiddenAt, seq, ${PAIR_COLUMNS}, textSlot)`,
   'CREATE INDEX byReason ON entries (reason, hiddenAt)',
   'CREATE INDEX byApp ON entries (packageName, reason, hiddenAt)',
   'CREATE INDEX byFingerprint ON entries (fingerprint)',
@@ -77,9 +73,13 @@ export const connectHistory = database => {
     });
 
   return {
+    /** Runs a job that reads and then writes, with no other such job between. */
+    inTurn: createQueue(),
     isNewer: guard(({isNewer}) => isNewer),
     query: whenCurrent((sql, values = []) => database.query(sql, values)),
-    transact: whenCurrent(statements => database.transact(statements)),
+    transact: whenCurrent(statements =>
+      database.transact(statements.filter(({rows}) => rows.length > 0)),
+    ),
     discardSetAside: () => database.discardSetAside(),
   };
 };
