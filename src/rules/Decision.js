@@ -8,7 +8,6 @@ import {
 } from '../Constants';
 import {byPackage, DEFAULT_RULE} from './AppRules';
 import {readEvent, textsOf} from './Events';
-import {foldFields} from './Folding';
 import {compileKeywords, findKeywords} from './Keywords';
 import {toLocal} from './LocalTime';
 import {covers, follows, stretchOf} from './Schedules';
@@ -63,12 +62,9 @@ export const decide = (event, rules, now, utcOffset) => {
   if (isRunning(rules.pause, now)) {
     return leave(PASS.PAUSED);
   }
-  const found = findKeywords(
-    rules.keywords,
-    foldFields(textsOf(event)),
-    packageName,
-  );
-  const appWord = found.find(allowsChosenApps);
+  const found = findKeywords(rules.keywords, textsOf(event), packageName);
+  const hasWords = found.length > 0;
+  const appWord = hasWords && found.find(allowsChosenApps);
   if (appWord) {
     return leave(PASS.APP_WORD, appWord);
   }
@@ -78,7 +74,7 @@ export const decide = (event, rules, now, utcOffset) => {
   if (rules.settings.allowCallsAndAlarms && isUrgent(event)) {
     return leave(PASS.URGENT);
   }
-  const globalWord = found.find(allows);
+  const globalWord = hasWords && found.find(allows);
   if (globalWord) {
     return leave(PASS.GLOBAL_WORD, globalWord);
   }
@@ -91,9 +87,7 @@ export const decide = (event, rules, now, utcOffset) => {
   if (schedule) {
     return hide(REASON.QUIET_HOURS, undefined, schedule);
   }
-  return found.length > 0
-    ? hide(REASON.KEYWORD, found[0])
-    : leave(PASS.NO_RULE);
+  return hasWords ? hide(REASON.KEYWORD, found[0]) : leave(PASS.NO_RULE);
 };
 
 /**

@@ -32,11 +32,14 @@ export const readEvent = raw => {
   };
 };
 
-/** Every text of an event or a history entry. */
+/** Every text of an event or a history entry; null for one it lacks. */
 export const textsOf = ({title, text, bigText, subText, lines, messages}) => {
-  const texts = [title, text, bigText, subText].concat(lines);
-  messages.forEach(message => texts.push(message.sender, message.text));
-  return texts.filter(Boolean);
+  const texts = [title, text, bigText, subText];
+  if (lines.length > 0 || messages.length > 0) {
+    lines.forEach(line => texts.push(line));
+    messages.forEach(message => texts.push(message.sender, message.text));
+  }
+  return texts;
 };
 
 export const messageLine = ({sender, text}) =>

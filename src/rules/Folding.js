@@ -1,5 +1,7 @@
-const PRINTABLE_ASCII = /^[ -~]*$/;
-const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
+const BEYOND_ASCII = /[\u0080-\uffff]/;
+const SIGNS_BEYOND_ASCII = /[\u0080-\uffff][\udc00-\udfff]?/g;
+const UNUSUAL = /[^ -~]/;
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/u;
 const SPACES = /[\s\u0085\u2800]+/g;
 const DOTTED_I = /I\u0307+/g;
 
@@ -18,23 +20,33 @@ const TYPED = new Map([
   ...[...'ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘꞯʀꜱᴛᴜᴠᴡxʏᴢ'].map((small, i) => [small, ALPHABET[i]]),
   ['™', ' TM'],
 ]);
-const MAYBE_FANCY =
-  /[«´»\u0262-\u02bc\u1d00-\u1d22\u2010-\u2212\ua730-\ua7af]|\ud83c[\udd50-\udd89]/g;
+
+// The pattern is slow on Hermes, so each sign's answer is added to the table.
+const asTyped = sign => {
+  if (!TYPED.has(sign)) {
+    TYPED.set(sign, INVISIBLE.test(sign) ? '' : sign);
+  }
+  return TYPED.get(sign);
+};
+
+/** The part of folding that leaves white space alone. */
+export const foldLetters = text =>
+  BEYOND_ASCII.test(text)
+    ? text
+        .replace(SIGNS_BEYOND_ASCII, asTyped)
+        .normalize('NFKC')
+        .toLowerCase()
+        .toUpperCase()
+        .replace(DOTTED_I, 'I')
+        .normalize('NFC')
+    : text.toUpperCase();
 
 /** Folds part of a text, keeping a space at either end. */
 export const foldFragment = text => {
-  if (PRINTABLE_ASCII.test(text) && !text.includes('  ')) {
-    return text.toUpperCase();
-  }
-  return text
-    .replace(INVISIBLE, '')
-    .replace(MAYBE_FANCY, sign => TYPED.get(sign) ?? sign)
-    .normalize('NFKC')
-    .toLowerCase()
-    .toUpperCase()
-    .replace(DOTTED_I, 'I')
-    .normalize('NFC')
-    .replace(SPACES, ' ');
+  const letters = foldLetters(text);
+  return UNUSUAL.test(letters) || letters.includes('  ')
+    ? letters.replace(SPACES, ' ')
+    : letters;
 };
 
 /**
@@ -44,4 +56,5 @@ export const foldFragment = text => {
 export const foldText = text => foldFragment(text).trim();
 
 /** One line a field, so that no folded term can match across two. */
-export const foldFields = fields => fields.map(foldText).join('\n');
+export const foldFields = fields =>
+  fields.filter(Boolean).map(foldText).join('\n');

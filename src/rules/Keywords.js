@@ -1,4 +1,5 @@
-import {foldText} from './Folding';
+import {foldFields, foldLetters, foldText} from './Folding';
+import {buildSieve, sift} from './WordSieve';
 
 const WORD = /[\p{L}\p{N}\p{M}]/u;
 const UNSPACED =
@@ -24,19 +25,34 @@ export const indexOfTerm = (text, {folded, wholeWord}, from) => {
   return index;
 };
 
+const longestWord = ({folded}) =>
+  folded.split(' ').sort((a, b) => b.length - a.length)[0];
+
 /** Folds the enabled keywords once, for any number of `findKeywords` calls. */
-export const compileKeywords = keywords =>
-  keywords
+export const compileKeywords = keywords => {
+  const list = keywords
     .filter(keyword => keyword.enabled)
     .map(keyword => ({...keyword, folded: foldText(keyword.text)}));
+  return {list, sieve: buildSieve(list.map(longestWord))};
+};
 
-/** The keywords that cover this app and stand in the folded text, in order. */
-export const findKeywords = (compiled, text, packageName) =>
-  compiled.filter(
-    keyword =>
-      (!keyword.packages || keyword.packages.includes(packageName)) &&
-      indexOfTerm(text, keyword, 0) !== -1,
-  );
+/** The keywords that cover this app and stand in one of the texts, in order. */
+export const findKeywords = ({list, sieve}, texts, packageName) => {
+  const candidates =
+    list.length > 0 ? sift(sieve, foldLetters(texts.join('\n'))) : list;
+  if (candidates.length === 0) {
+    return candidates;
+  }
+  const folded = foldFields(texts);
+  return Array.from(new Set(candidates))
+    .sort((a, b) => a - b)
+    .map(index => list[index])
+    .filter(
+      keyword =>
+        (!keyword.packages || keyword.packages.includes(packageName)) &&
+        indexOfTerm(folded, keyword, 0) !== -1,
+    );
+};
 
 const shareApps = (one, other) =>
   !one.packages ||
