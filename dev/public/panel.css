@@ -111,13 +111,15 @@
   display: flex;
   flex-direction: column;
   gap: 4px;
-  max-height: 240px;
+  height: 168px;
   margin: 0;
   padding: 0;
   overflow: auto;
 }
-.shade:empty {
-  display: none;
+.shade:empty::after {
+  content: 'No notifications';
+  margin: auto;
+  color: var(--muted);
 }
 .shade li {
   display: flex;

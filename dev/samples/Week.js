@@ -1,4 +1,4 @@
-import {ACTION, EVERY_DAY, MODE, WEEKDAYS} from '../../src/Constants';
+import {ACTION, EVERY_DAY, MINUTE, MODE, WEEKDAYS} from '../../src/Constants';
 import {fromLocal, toLocal} from '../../src/rules/LocalTime';
 import {findDuplicate} from '../../src/rules/Keywords';
 import {
@@ -148,7 +148,7 @@ export const loadSampleWeek = async phone => {
     )
     .filter(({at}) => at < now)
     .sort((a, b) => a.at - b.at);
-  steps.splice(-9, 0, {at: steps.at(-9).at - 1, act: catchUp});
+  steps.splice(-9, 0, {at: steps.at(-9).at - MINUTE, act: catchUp});
 
   for (const {at, act} of steps) {
     phone.setTime(at);

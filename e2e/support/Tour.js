@@ -93,7 +93,9 @@ const settings = async (app, phone, stop) => {
   await stop('settings', 'Keep history');
   await app.pickSetting('7 days');
   await stop('dialog-retention');
-  await app.importRules({...(await app.exportRules()), keywords: []});
+  const rules = await app.exportRules();
+  await app.tap('Dismiss message');
+  await app.importRules({...rules, keywords: []});
   await stop('dialog-import');
   await app.openFromSettings('Test a notification');
   await app.tap(/Choose another app/);

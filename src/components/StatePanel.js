@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import shared, {TONES} from '../Styles';
 import Button from './Button';
 import Card from './Card';
@@ -11,7 +11,7 @@ const StatePanel = ({
   icon,
   headline,
   text,
-  access,
+  children,
   actions = [],
   ...props
 }) => {
@@ -38,20 +38,9 @@ const StatePanel = ({
           ))}
         </View>
       )}
-      {access && (
-        <View style={styles.access}>
-          <Icon name={access.icon} size={16} color={ink} />
-          <Label kind="caption" color={ink} style={shared.fill}>
-            {access.label}
-          </Label>
-        </View>
-      )}
+      {children}
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  access: {flexDirection: 'row', alignItems: 'center', gap: 6},
-});
 
 export default React.memo(StatePanel);

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Mark from '../components/Mark';
 import Page from '../components/Page';
 import Screen from './common/Screen';
-import Activity from './home/Activity';
+import Week from './home/Week';
 import FirstSteps from './home/FirstSteps';
 import FocusButtons from './home/FocusButtons';
 import PauseButton from './home/PauseButton';
@@ -32,7 +32,7 @@ const HomeScreen = ({route}) => {
         <FocusButtons />
         <Recap />
         <FirstSteps />
-        <Activity />
+        <Week />
       </Page>
     </Screen>
   );

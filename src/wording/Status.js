@@ -3,7 +3,7 @@ import {LISTENER} from '../Constants';
 export const ACCESS = {
   [LISTENER.WORKING]: {
     icon: 'check-circle',
-    label: 'Access granted and connected',
+    label: 'Access granted',
   },
   [LISTENER.DISCONNECTED]: {
     icon: 'link-off',

@@ -21,6 +21,7 @@ const TabBar = ({state, navigation}) => {
   const {data: unseen} = useQuery(UNSEEN, useSelector(selectHistorySeenAt));
   return (
     <Surface>
+      <Surface color="containerHigh" style={styles.edge} />
       <SafeAreaView edges={['bottom', 'left', 'right']}>
         <View role="tablist" style={[shared.column, styles.tabs]}>
           {state.routes.map(({name}, index) => (
@@ -41,6 +42,9 @@ const TabBar = ({state, navigation}) => {
   );
 };
 
-const styles = StyleSheet.create({tabs: {flexDirection: 'row'}});
+const styles = StyleSheet.create({
+  edge: {height: 1},
+  tabs: {flexDirection: 'row'},
+});
 
 export default React.memo(TabBar);

@@ -27,7 +27,7 @@ const EntryContent = ({entry, search}) => {
         </View>
       ))}
       {show(entry.subText, {kind: 'detail', color: 'muted'})}
-      {textsOf(entry).length === 0 && (
+      {!textsOf(entry).some(Boolean) && (
         <Label color="muted">This notification had no text.</Label>
       )}
     </Card>

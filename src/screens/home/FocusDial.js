@@ -28,7 +28,12 @@ const FocusDial = ({focus}) => {
 };
 
 const styles = StyleSheet.create({
-  dial: {width: RING_SIZE, height: RING_SIZE, paddingHorizontal: 20},
+  dial: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    paddingHorizontal: 20,
+    marginBottom: 16,
+  },
 });
 
 export default React.memo(FocusDial);

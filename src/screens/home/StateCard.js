@@ -18,9 +18,11 @@ import {
   selectSettings,
 } from '../../store/Selectors';
 import {resumeFiltering, stopFocus} from '../../store/Sessions';
+import {TONES} from '../../Styles';
 import {listLabels} from '../../wording/Counts';
-import {ACCESS, describeFocus} from '../../wording/Status';
+import {describeFocus} from '../../wording/Status';
 import FocusHeadline from './FocusHeadline';
+import StateFooter from './StateFooter';
 
 const NORMAL = {
   tone: 'soft',
@@ -113,8 +115,11 @@ const StateCard = () => {
     },
   ].filter(Boolean);
 
+  const state = describe();
   return (
-    <StatePanel {...describe()} access={ACCESS[listener]} actions={actions} />
+    <StatePanel {...state} actions={actions}>
+      <StateFooter color={TONES[state.tone].ink} />
+    </StatePanel>
   );
 };
 
