@@ -42,9 +42,11 @@ const post = (packageName, text) => {
 };
 
 const findRows = text =>
-  database.query('SELECT packageName, reason FROM entries WHERE text = ?', [
-    text,
-  ]);
+  database.query(
+    `SELECT packageName, reason FROM entries JOIN texts ON slot = textSlot
+      WHERE instr(content, ?)`,
+    [text],
+  );
 
 beforeAll(async () => {
   const listen = () => null;

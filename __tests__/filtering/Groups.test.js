@@ -1,0 +1,144 @@
+import {after, BLOCK_CHAT, NIGHT, post, setMode, story} from '../support/Story';
+
+const SALE = {keyword: {text: 'sale'}};
+const child = (key, text, fields) =>
+  post(key, text, {groupKey: 'g', ...fields});
+const summary = (text, fields) =>
+  child('s', text, {isGroupSummary: true, ...fields});
+
+test.each([
+  [
+    'a summary before its child',
+    [BLOCK_CHAT, summary('1 new'), child('a', 'Hi')],
+    [],
+    ['Hi'],
+  ],
+  [
+    'a kill between the two',
+    [BLOCK_CHAT, summary('1 new'), {phone: 'killApp'}, child('a', 'Hi')],
+    [],
+    ['Hi'],
+  ],
+  [
+    'a kill after the child',
+    [BLOCK_CHAT, child('a', 'Hi'), {phone: 'killApp'}, summary('1 new')],
+    [],
+    ['Hi'],
+  ],
+  [
+    'a summary long before',
+    [BLOCK_CHAT, summary('Rent'), after(3000), child('a', 'Hi')],
+    [],
+    ['Hi', 'Rent'],
+  ],
+  [
+    'a summary long after',
+    [BLOCK_CHAT, child('a', 'Hi'), after(3000), summary('Rent')],
+    [],
+    ['Rent', 'Hi'],
+  ],
+  [
+    'an innocent summary after its hidden child',
+    [SALE, child('a', 'sale'), summary('1 new')],
+    [],
+    ['sale'],
+  ],
+  [
+    'an innocent summary before it',
+    [SALE, summary('1 new'), child('a', 'sale')],
+    [],
+    ['sale'],
+  ],
+  [
+    'the last child hidden later',
+    [
+      SALE,
+      child('a', 'Hi'),
+      summary('sale'),
+      after(60000),
+      child('a', 'sale!'),
+    ],
+    [],
+    ['sale!'],
+  ],
+  [
+    'a child that is a call',
+    [{focus: 25}, child('a', 'Ring', {category: 'call'}), summary('1 new')],
+    ['a', 's'],
+    [],
+  ],
+  [
+    'a withheld summary',
+    [BLOCK_CHAT, child('a', 'Hi'), summary('?', {isRedacted: true})],
+    ['s'],
+    ['Hi'],
+  ],
+  [
+    'a child that would not go',
+    [
+      BLOCK_CHAT,
+      {phone: 'failCancels'},
+      child('a', 'Hi'),
+      {phone: 'heal'},
+      summary('1 new'),
+    ],
+    ['a', 's'],
+    ['Hi'],
+  ],
+  [
+    'another app’s group of that name',
+    [BLOCK_CHAT, summary('Mail', {packageName: 'app.mail'}), child('a', 'Hi')],
+    ['s'],
+    ['Hi'],
+  ],
+  [
+    'a group caught up',
+    [
+      SALE,
+      {phone: 'disconnect'},
+      summary('1 new'),
+      child('a', 'sale'),
+      {phone: 'reconnect'},
+    ],
+    [],
+    ['sale'],
+  ],
+  [
+    'death before an emptied summary goes',
+    [SALE, summary('1 new'), {phone: 'dieAfterNextCancel'}, child('a', 'sale')],
+    [],
+    ['sale'],
+  ],
+])('%s', async (name, steps, shade, texts) => {
+  const phone = await story(steps);
+  expect({shade: phone.shade(), texts: await phone.texts()}).toEqual({
+    shade,
+    texts,
+  });
+});
+
+test('a child that arrives while its summary is being saved is not taken with it', async () => {
+  const phone = await story([SALE]);
+  phone.faults.before = call => {
+    if (call === 'database.transact' && !phone.state.shade.has('a')) {
+      phone.post(child('a', 'Interview').post);
+    }
+  };
+  await phone.play(summary('Interview, sale'));
+  expect(phone.shade()).toEqual(['s', 'a']);
+  expect(await phone.entries()).toMatchObject([{isNotRemoved: true}]);
+});
+
+test('a group is brought back whole', async () => {
+  const phone = await story([
+    {schedule: {...NIGHT, bringBack: true}},
+    setMode('quiet_only'),
+    {at: '2027-01-05T23:00Z'},
+    child('a', 'Hi'),
+    summary('1 new'),
+  ]);
+  expect(phone.shade()).toEqual([]);
+  await phone.play({at: '2027-01-06T07:00Z'});
+  expect(phone.shade()).toEqual(['a', 's']);
+  expect(await phone.texts()).toEqual(['Hi']);
+});

@@ -1,0 +1,172 @@
+import {DAY, HOUR, MINUTE} from '../../src/Constants';
+import {
+  after,
+  BLOCK_CHAT,
+  NIGHT,
+  post,
+  setMode,
+  START,
+  story,
+} from '../support/Story';
+
+const HELLO = post('a', 'Hello');
+const counts = async phone =>
+  (await phone.entries()).map(entry => [entry.text, entry.repeatCount]);
+
+test('the hour runs from the last sighting, and survives a kill', async () => {
+  const phone = await story([
+    BLOCK_CHAT,
+    HELLO,
+    after(50 * MINUTE),
+    HELLO,
+    {phone: 'killApp'},
+    after(100 * MINUTE),
+    HELLO,
+  ]);
+  expect(await phone.entries()).toMatchObject([
+    {
+      repeatCount: 3,
+      postedAt: START + 1,
+      lastPostedAt: START + 100 * MINUTE + 1,
+    },
+  ]);
+  await phone.play(after(161 * MINUTE), HELLO);
+  expect(await counts(phone)).toEqual([
+    ['Hello', 1],
+    ['Hello', 3],
+  ]);
+});
+
+test('a repeat finds its row past other messages, and moves it to the top', async () => {
+  const phone = await story([BLOCK_CHAT, HELLO, post('a', 'Other'), HELLO]);
+  expect(await counts(phone)).toEqual([
+    ['Hello', 2],
+    ['Other', 1],
+  ]);
+});
+
+test.each([
+  [{key: 'b'}],
+  [{title: 'x'}],
+  [{subText: 'x'}],
+  [{lines: ['x']}],
+  [{messages: [{sender: 'x', text: 'Hello'}]}],
+  [{hasProgress: true}],
+])('a post that differs by %j has its own row', async fields => {
+  const phone = await story([BLOCK_CHAT, HELLO, post('a', 'Hello', fields)]);
+  expect(await phone.entries()).toHaveLength(2);
+});
+
+test('events delivered again change nothing, whatever their text', async () => {
+  const phone = await story([BLOCK_CHAT]);
+  const events = [
+    HELLO,
+    HELLO,
+    post('p', '1%', {hasProgress: true}),
+    post('p', '2%', {hasProgress: true}),
+    post('o', 'a\u0000b\ud83d 🔥'),
+  ].map(step => phone.post(step.post));
+  await phone.settle();
+  const before = await phone.entries();
+  events.forEach(phone.deliver);
+  await phone.settle();
+  expect(await phone.entries()).toEqual(before);
+  expect(await counts(phone)).toEqual([
+    ['ab 🔥', 1],
+    ['2%', 2],
+    ['Hello', 2],
+  ]);
+});
+
+test('a persistent notification stays away, in one row, however late it returns', async () => {
+  const playing = text => post('a', text, {isOngoing: true});
+  const phone = await story([
+    BLOCK_CHAT,
+    {settings: {filterOngoing: true}},
+    playing('One'),
+    playing('Two'),
+    after(16 * MINUTE),
+    after(5 * HOUR),
+  ]);
+  expect(phone.shade()).toEqual([]);
+  expect(await phone.texts()).toEqual(['Two']);
+  await phone.play(setMode('allow'), after(6 * HOUR));
+  expect(phone.shade()).toEqual(['a']);
+});
+
+describe('bringing back', () => {
+  const EVENING = [
+    {schedule: {...NIGHT, bringBack: true}},
+    setMode('quiet_only'),
+    after(11 * HOUR),
+    HELLO,
+  ];
+
+  test('it waits for the end of the schedule', async () => {
+    const phone = await story([...EVENING, {at: '2027-01-06T06:59:59Z'}]);
+    expect(phone.shade()).toEqual([]);
+    await phone.play({at: '2027-01-06T07:00Z'});
+    expect(phone.shade()).toEqual(['a']);
+  });
+
+  test('what returns into Focus is hidden again, with no second row', async () => {
+    const phone = await story([
+      ...EVENING,
+      {focus: 'untilStopped'},
+      {phone: 'reboot'},
+      after(DAY),
+    ]);
+    expect(phone.shade()).toEqual([]);
+    expect(await phone.entries()).toMatchObject([
+      {reason: 'focus', returnsAt: null},
+    ]);
+  });
+
+  test('the same words on the next night are a new message', async () => {
+    const phone = await story([
+      ...EVENING,
+      after(DAY),
+      after(DAY + 11 * HOUR),
+      HELLO,
+    ]);
+    expect(await counts(phone)).toEqual([
+      ['Hello', 1],
+      ['Hello', 1],
+    ]);
+  });
+
+  test('so are words that another message had replaced while snoozed', async () => {
+    const phone = await story([
+      ...EVENING,
+      post('a', 'Later'),
+      {focus: 'untilStopped'},
+      after(DAY),
+      after(2 * DAY),
+      HELLO,
+    ]);
+    expect(await phone.texts()).toEqual(['Hello', 'Later', 'Hello']);
+  });
+});
+
+describe('limits', () => {
+  const chat = length =>
+    Array.from({length}, (_, i) => ({sender: 'A', text: `${i}`}));
+
+  test('content at the limits is kept whole', async () => {
+    const fields = {bigText: 'x'.repeat(20000), messages: chat(100)};
+    const phone = await story([BLOCK_CHAT, post('a', 'Hi', fields)]);
+    expect(await phone.entries()).toMatchObject([{...fields, isCut: false}]);
+  });
+
+  test('past them it is cut between characters, keeps the newest messages, and is marked', async () => {
+    const phone = await story([
+      BLOCK_CHAT,
+      post('a', `x${'🔥'.repeat(500000)}`),
+      post('b', 'Hi', {messages: chat(101)}),
+    ]);
+    expect(await phone.entries()).toMatchObject([
+      {messages: chat(101).slice(1), isCut: true},
+      {text: `x${'🔥'.repeat(9999)}`, isCut: true},
+    ]);
+  });
+});

@@ -1,0 +1,125 @@
+import {DAY} from '../../src/Constants';
+import {
+  exportRules,
+  importRules,
+  previewImport,
+} from '../../src/store/Transfer';
+import {fail, SETTINGS_WRITES} from '../../test/Faults';
+import {after, BLOCK_CHAT, NIGHT, post, story} from '../support/Story';
+
+const rulesOf = phone => {
+  const {settings, appRules, schedules, keywords} = phone.saved();
+  return {settings, appRules, schedules, keywords};
+};
+
+const pick = (phone, text) => {
+  phone.state.file = {text};
+  return phone.run(previewImport());
+};
+
+let source;
+let exported;
+
+beforeAll(async () => {
+  source = await story([
+    {schedule: {...NIGHT, bringBack: true}},
+    {rule: {packageName: 'app.mail', mode: 'quiet_only', schedules: ['Night']}},
+    {keyword: {text: 'скидка', wholeWord: true, packages: ['app.chat']}},
+    {settings: {theme: 'dark', retention: 'd7'}},
+    post('a', 'private скидка'),
+  ]);
+  await source.run(exportRules());
+  exported = source.state.file.text;
+});
+
+const edited = change => () => {
+  const file = JSON.parse(exported);
+  change(file);
+  return JSON.stringify(file);
+};
+
+test('the file holds no history', () => {
+  expect(exported).not.toContain('private');
+});
+
+test.each([
+  ['as written', text => text],
+  [
+    'with a byte-order mark and CRLF',
+    text => `\ufeff${text.replaceAll('\n', '\r\n')}`,
+  ],
+  ['indented with tabs', text => JSON.stringify(JSON.parse(text), null, '\t')],
+])('%s, it gives identical rules', async (name, resave) => {
+  const phone = await story([BLOCK_CHAT]);
+  await phone.run(importRules((await pick(phone, resave(exported))).rules));
+  await phone.play({phone: 'killApp'});
+  expect(rulesOf(phone)).toEqual(rulesOf(source));
+});
+
+test('the preview says what would change or be deleted, and changes nothing', async () => {
+  const phone = await story([BLOCK_CHAT, post('a', 'Old'), after(10 * DAY)]);
+  const before = rulesOf(phone);
+  expect(await pick(phone, exported)).toMatchObject({
+    expiring: 1,
+    changes: {
+      appRules: {
+        added: [{label: 'Mail'}],
+        changed: [],
+        removed: [{label: 'Chat'}],
+      },
+      settings: [
+        ['theme', 'dark'],
+        ['retention', 'd7'],
+      ],
+    },
+  });
+  expect(rulesOf(phone)).toEqual(before);
+  expect(await phone.texts()).toEqual(['Old']);
+});
+
+test('an import that cannot be stored applies none of it', async () => {
+  const phone = await story([BLOCK_CHAT]);
+  const before = rulesOf(phone);
+  const {rules} = await pick(phone, exported);
+  fail(phone, SETTINGS_WRITES);
+  await expect(phone.run(importRules(rules))).rejects.toThrow(
+    'nothing was changed',
+  );
+  expect(rulesOf(phone)).toEqual(before);
+});
+
+test.each([
+  ['not valid JSON', () => exported.slice(0, -9)],
+  ['not valid JSON', () => ''],
+  ['field format', () => 'null'],
+  ['larger than 1 MB', () => exported + ' '.repeat(2 ** 20)],
+  [
+    'newer Feltbell: its field version is 2',
+    edited(file => (file.version = 2)),
+  ],
+  ['keywords is wrong. It is missing', edited(file => delete file.keywords)],
+  [
+    'settings.theme is wrong. It must be one of',
+    edited(file => (file.settings.theme = 'pink')),
+  ],
+  ['schedules[0].days is wrong', edited(file => (file.schedules[0].days = 0))],
+  [
+    'keywords[0] is wrong. It must be an object',
+    edited(file => (file.keywords = ['sale'])),
+  ],
+  [
+    'keywords[0].wholeword is wrong',
+    edited(file => (file.keywords[0].wholeword = true)),
+  ],
+  ['appRules[0].scheduleIds is wrong', edited(file => file.schedules.pop())],
+  [
+    'appRules[1].packageName is wrong',
+    edited(file => file.appRules.push(file.appRules[0])),
+  ],
+  [
+    'keywords[1].text is wrong',
+    edited(file => file.keywords.push({id: 'x', text: 'СКИДКА'})),
+  ],
+])('a refusal says %j', async (message, toText) => {
+  await expect(pick(source, toText())).rejects.toThrow(message);
+});

@@ -1,0 +1,73 @@
+import {DAY} from '../../src/Constants';
+import {previewKeyword} from '../../src/store/Previews';
+import {loadEntries} from '../../src/store/Queries';
+import {changeSettings} from '../../src/store/Settings';
+import {SETTINGS_WRITES, WRITES} from '../../test/Faults';
+import {after, BLOCK_CHAT, post, story} from '../support/Story';
+
+const writesIn = calls =>
+  calls.filter(call => [...WRITES, ...SETTINGS_WRITES].includes(call));
+
+test('an allowed notification from a known app writes nothing', async () => {
+  const phone = await story([{keyword: {text: 'sale'}}, post('a', 'First')]);
+  const calls = phone.recordCalls();
+  await phone.play(post('b', 'Second'));
+  expect(writesIn(calls)).toEqual([]);
+});
+
+test('a burst is one transaction, before its first cancel', async () => {
+  const phone = await story([BLOCK_CHAT, post('a', 'First')]);
+  const calls = phone.recordCalls();
+  await phone.play({...post('{n}', '{n}'), times: 200});
+  expect(writesIn(calls)).toEqual(WRITES);
+  expect(calls.indexOf(WRITES[0])).toBeLessThan(
+    calls.indexOf('listener.cancelNotification'),
+  );
+});
+
+test('a keyword preview finds what would match, and stores nothing', async () => {
+  const mail = {packageName: 'app.mail'};
+  const phone = await story([
+    BLOCK_CHAT,
+    post('a', 'Old sale'),
+    post('b', 'Jerusalem'),
+    post('c', 'New sale', mail),
+    post('d', 'Wholesale', mail),
+  ]);
+  const calls = phone.recordCalls();
+  const draft = {text: 'sale', action: 'hide', wholeWord: true, packages: null};
+  expect(await phone.run(previewKeyword(draft))).toMatchObject({
+    showing: [{text: 'New sale'}],
+    hidden: [{text: 'Old sale'}],
+  });
+  expect(
+    await phone.run(previewKeyword({...draft, packages: ['app.mail']})),
+  ).toMatchObject({showing: [{text: 'New sale'}], hidden: []});
+  expect(writesIn(calls)).toEqual([]);
+});
+
+test('neither a long search nor a long purge holds up hiding', async () => {
+  const flood = day => [
+    after(day * DAY),
+    {...post(`${day}.{n}`, 'Old'), times: 21000},
+  ];
+  const phone = await story([
+    BLOCK_CHAT,
+    ...[0, 1, 2].flatMap(flood),
+    after(20 * DAY),
+  ]);
+  // One statement at a time, as on the database's thread.
+  phone.faults.before = call =>
+    call.startsWith('database.') && new Promise(resolve => setTimeout(resolve));
+  for (const work of [
+    loadEntries({search: 'absent'}),
+    changeSettings({retention: 'd7'}),
+  ]) {
+    const running = phone.run(work);
+    phone.post(post('new', 'New').post);
+    await running;
+    expect(phone.shade()).toEqual([]);
+    await phone.settle();
+  }
+  expect(await phone.texts()).toEqual(['New']);
+});

@@ -1,0 +1,3 @@
+import {createClock} from '../../test/Clock';
+
+export const offsetIn = zone => createClock({zone}).utcOffset;
