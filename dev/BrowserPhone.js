@@ -11,6 +11,7 @@ import files from './BrowserFiles';
 import {drawSampleApps} from './samples/Apps';
 
 const SAVE_DELAY = 20;
+const LONGEST_RUN = 50;
 
 /** The stand-in phone with a running clock, kept in the browser across reloads. */
 export const startBrowserPhone = async () => {
@@ -37,17 +38,33 @@ export const startBrowserPhone = async () => {
     timeSource: Date.now,
   });
 
-  let timer = null;
+  // A phone's database has its own thread. Here it lets the page draw now and then.
+  let lastPause = 0;
+  phone.faults.before = async call => {
+    if (
+      call === 'database.query' &&
+      performance.now() - lastPause > LONGEST_RUN
+    ) {
+      await new Promise(resolve => setTimeout(resolve));
+      lastPause = performance.now();
+    }
+  };
+
+  let timer;
   let hasNewRows = false;
-  const saveSoon = () => {
-    timer ??= setTimeout(() => {
+  let isReplaced = false;
+  const save = () => {
+    if (!isReplaced) {
       disk.setMany([
         ['phone', state],
         ...(hasNewRows ? [['history', database.exportFile()]] : []),
       ]);
-      timer = null;
       hasNewRows = false;
-    }, SAVE_DELAY);
+    }
+  };
+  const saveSoon = () => {
+    clearTimeout(timer);
+    timer = setTimeout(save, SAVE_DELAY);
   };
   phone.watch(call => {
     hasNewRows ||=
@@ -57,13 +74,16 @@ export const startBrowserPhone = async () => {
     }
   });
 
-  const reset = async () => {
-    // A timer that is set but cleared keeps any further save from starting.
-    saveSoon();
-    clearTimeout(timer);
-    await Promise.all([disk.clear(), AsyncStorage.clear()]);
-    window.location.reload();
+  /** Stores another phone, or else none, for the next load of the page. */
+  const replace = async (next = {values: {}}) => {
+    isReplaced = true;
+    await disk.setMany([
+      ['phone', next.state],
+      ['history', next.file],
+    ]);
+    await AsyncStorage.clear();
+    await AsyncStorage.setMany(next.values);
   };
 
-  return {...phone, saveSoon, reset};
+  return {...phone, saveSoon, replace};
 };

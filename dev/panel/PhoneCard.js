@@ -7,7 +7,7 @@ const ACTIONS = {
   Reboot: phone => phone.reboot(),
   'Kill the app': phone => phone.killApp(),
   'Reopen the app': phone => phone.setInFront(true),
-  Reset: phone => phone.reset(),
+  Reset: phone => phone.replace().then(() => window.location.reload()),
 };
 
 export const setAccess = isOn => phone =>

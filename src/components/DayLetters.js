@@ -1,12 +1,12 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import shared from '../Styles';
-import {listDays} from '../wording/Times';
+import {describeDays, listDays} from '../wording/Times';
 import Label from './Label';
 import Surface from './Surface';
 
 const DayLetters = ({days}) => (
-  <View aria-hidden style={styles.week}>
+  <View role="img" aria-label={describeDays(days)} style={styles.week}>
     {listDays(days).map(({name, isOn}) => (
       <Surface
         key={name}

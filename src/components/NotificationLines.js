@@ -19,7 +19,12 @@ const NotificationLines = ({icon, appLabel, parts, time, children}) => (
             numberOfLines={1}
             style={shared.shrink}
           />
-          <Label kind="caption" color="muted" isFigures style={styles.time}>
+          <Label
+            kind="caption"
+            color="muted"
+            isFigures
+            numberOfLines={1}
+            style={styles.time}>
             · {time}
           </Label>
         </View>
@@ -46,7 +51,7 @@ const styles = StyleSheet.create({
   },
   top: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4},
   source: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 4},
-  time: {flexShrink: 0},
+  time: {flexShrink: 0, maxWidth: '100%'},
 });
 
 export default React.memo(NotificationLines);

@@ -13,7 +13,7 @@ const RadioRow = ({isChecked, ...props}) => {
       trailing={
         <Decoration>
           <RadioButton
-            tabIndex={-1}
+            role="none"
             selected={isChecked}
             size={20}
             color={isChecked ? palette.primary : palette.muted}

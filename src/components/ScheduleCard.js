@@ -2,7 +2,6 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import shared, {RADIUS} from '../Styles';
 import {nameSchedule} from '../wording/Rules';
-import {describeDays} from '../wording/Times';
 import Button from './Button';
 import DayLetters from './DayLetters';
 import IconButton from './IconButton';
@@ -22,50 +21,52 @@ const ScheduleCard = ({
   onDelete,
 }) => {
   const name = nameSchedule(schedule);
-  return (
-    <SwipeToDelete onDelete={() => onDelete(schedule)}>
-      <Surface style={styles.card}>
-        <View style={styles.top}>
-          <Touchable
-            aria-label={`${name}, ${range}, ${describeDays(schedule.days)}`}
-            onPress={() => onEdit(schedule)}
-            style={styles.summary}>
-            <Label kind="title" color="muted">
-              {name}
-            </Label>
-            <Label
-              kind="figure"
-              color={schedule.enabled ? 'onSurface' : 'muted'}
-              isFigures>
-              {range}
-            </Label>
-            <DayLetters days={schedule.days} />
-          </Touchable>
-          <Toggle
-            label={name}
-            isOn={schedule.enabled}
-            onChange={isOn => onToggle(schedule, isOn)}
+  const renderCard = isSwiping => (
+    <Surface style={styles.card}>
+      <View style={styles.top}>
+        <Touchable
+          onPress={() => isSwiping || onEdit(schedule)}
+          style={styles.summary}>
+          <Label kind="title" color="muted">
+            {name}
+          </Label>
+          <Label
+            kind="figure"
+            color={schedule.enabled ? 'onSurface' : 'muted'}
+            isFigures>
+            {range}
+          </Label>
+          <DayLetters days={schedule.days} />
+        </Touchable>
+        <Toggle
+          label={name}
+          isOn={schedule.enabled}
+          onChange={isOn => isSwiping || onToggle(schedule, isOn)}
+        />
+      </View>
+      <View style={styles.foot}>
+        <Label kind="detail" color="muted" style={styles.apps}>
+          {appNames ? `Silences ${appNames}` : 'Silences no app yet'}
+          {schedule.bringBack && ' · Brings them back'}
+        </Label>
+        <View style={shared.actions}>
+          <Button
+            label="Add apps"
+            aria-label={`Add apps to ${name}`}
+            onPress={() => isSwiping || onAddApps(schedule)}
+          />
+          <IconButton
+            icon="delete-outline"
+            label={`Delete ${name}`}
+            onPress={() => onDelete(schedule)}
           />
         </View>
-        <View style={styles.foot}>
-          <Label kind="detail" color="muted" style={styles.apps}>
-            {appNames ? `Silences ${appNames}` : 'Silences no app yet'}
-            {schedule.bringBack && ' · Brings them back'}
-          </Label>
-          <View style={shared.actions}>
-            <Button
-              label="Add apps"
-              aria-label={`Add apps to ${name}`}
-              onPress={() => onAddApps(schedule)}
-            />
-            <IconButton
-              icon="delete-outline"
-              label={`Delete ${name}`}
-              onPress={() => onDelete(schedule)}
-            />
-          </View>
-        </View>
-      </Surface>
+      </View>
+    </Surface>
+  );
+  return (
+    <SwipeToDelete onDelete={() => onDelete(schedule)}>
+      {renderCard}
     </SwipeToDelete>
   );
 };

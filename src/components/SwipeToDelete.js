@@ -10,6 +10,7 @@ const renderBin = () => (
   </View>
 );
 
+/** `children(isSwiping)` draws the row, which must not take a swipe for a tap. */
 const SwipeToDelete = ({onDelete, children}) => {
   const palette = usePalette();
   const swipeable = useRef(null);
@@ -29,9 +30,7 @@ const SwipeToDelete = ({onDelete, children}) => {
         styles.frame,
         isSwiping && {backgroundColor: palette.errorContainer},
       ]}>
-      {children}
-      {/* Keeps the end of a swipe from counting as a tap on the row. */}
-      {isSwiping && <View style={StyleSheet.absoluteFill} />}
+      {children(isSwiping)}
     </Swipeable>
   );
 };

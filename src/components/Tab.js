@@ -20,18 +20,6 @@ const Tab = ({name, icon, newCount, isSelected, onSelect}) => {
         color={isSelected ? 'secondaryContainer' : 'container'}
         style={[shared.centre, styles.pill]}>
         <Icon name={icon} color={isSelected ? 'primary' : 'muted'} />
-        {Boolean(count) && (
-          <Surface color="primary" style={[shared.centre, styles.count]}>
-            <Label
-              kind="caption"
-              color="onPrimary"
-              isFigures
-              allowFontScaling={false}
-              numberOfLines={1}>
-              {count}
-            </Label>
-          </Surface>
-        )}
       </Surface>
       <Label
         kind="caption"
@@ -41,6 +29,18 @@ const Tab = ({name, icon, newCount, isSelected, onSelect}) => {
         maxFontSizeMultiplier={1.3}>
         {name}
       </Label>
+      {Boolean(count) && (
+        <Surface color="primary" style={[shared.centre, styles.count]}>
+          <Label
+            kind="caption"
+            color="onPrimary"
+            isFigures
+            allowFontScaling={false}
+            numberOfLines={1}>
+            {count}
+          </Label>
+        </Surface>
+      )}
     </Touchable>
   );
 };
@@ -50,8 +50,8 @@ const styles = StyleSheet.create({
   pill: {width: 56, height: 32, borderRadius: 16},
   count: {
     position: 'absolute',
-    top: -2,
-    end: 2,
+    top: 6,
+    start: '54%',
     minWidth: 16,
     paddingHorizontal: 4,
     borderRadius: 8,

@@ -8,6 +8,7 @@ import Screen from './common/Screen';
 import DeleteButton from './history/DeleteButton';
 import EntryFilters from './history/EntryFilters';
 import EntryList from './history/EntryList';
+import FilterDialog from './history/FilterDialog';
 
 const NO_CHOICES = {search: '', app: null, reason: null};
 
@@ -17,6 +18,7 @@ const isOnHistoryTab = ({routes, index}) => routes[index].name === 'History';
 const HistoryScreen = ({route}) => {
   const {title = 'History', spans, app: firstApp} = route.params ?? {};
   const [choices, setChoices] = useState({...NO_CHOICES, app: firstApp});
+  const [dialog, setDialog] = useState(null);
   const choose = useCallback(
     fields => setChoices(current => ({...current, ...fields})),
     [],
@@ -59,9 +61,19 @@ const HistoryScreen = ({route}) => {
       <EntryList
         history={history}
         seenAt={seenAt}
-        header={<EntryFilters {...choices} onChange={choose} />}
+        header={
+          <EntryFilters {...choices} onChange={choose} onOpen={setDialog} />
+        }
         empty={empty}
       />
+      {dialog && (
+        <FilterDialog
+          kind={dialog}
+          {...choices}
+          onChange={choose}
+          onClose={() => setDialog(null)}
+        />
+      )}
     </Screen>
   );
 };

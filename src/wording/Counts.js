@@ -8,7 +8,7 @@ export const countOfEntries = count => plural(count, 'entry', 'entries');
 /** "Chat, Mail and Shop", or "Chat, Mail, Shop and 4 more". */
 export const listNames = (names, most = 3) => {
   const shown =
-    names.length > most
+    names.length > most + 1
       ? [...names.slice(0, most), `${names.length - most} more`]
       : names;
   return shown.length > 1

@@ -36,7 +36,7 @@ const KeywordPreview = ({draft}) => {
               <NotificationSummary
                 item={item}
                 query={preview.query}
-                time={formats.moment(item.postedAt)}
+                time={formats.day(formats.dayOf(item.postedAt))}
               />
             </Surface>
           ))}

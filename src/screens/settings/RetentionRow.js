@@ -13,7 +13,10 @@ const OPTIONS = optionsOf(RETENTIONS);
 const RetentionRow = ({value}) => {
   const act = useAction();
   const [shorter, setShorter] = useState(null);
-  const apply = retention => act(changeSettings({retention}));
+  const apply = (retention, count) =>
+    act(changeSettings({retention}), {
+      toNotice: () => count > 0 && {text: `${countOfEntries(count)} deleted`},
+    });
   const ask = retention =>
     act(async dispatch =>
       setShorter({retention, count: await dispatch(countExpiring(retention))}),
@@ -38,7 +41,7 @@ const RetentionRow = ({value}) => {
               : 'No entry is that old yet. Each will be deleted once it is.'
           }
           confirmLabel={shorter.count > 0 ? 'Delete and change' : 'Change'}
-          onConfirm={() => apply(shorter.retention)}
+          onConfirm={() => apply(shorter.retention, shorter.count)}
           onClose={() => setShorter(null)}
         />
       )}
