@@ -50,6 +50,10 @@ export const driveApp = page => {
     flipSetting: name => openSetting('switch', name),
     pickSetting: name => openSetting('radio', name),
     openFromSettings: name => openSetting('button', name),
+    addWord: async word => {
+      await role('textbox', 'Word or phrase').fill(word);
+      await tap('Add');
+    },
     setTime: async (label, time) => {
       await tap(new RegExp(`^${label},`));
       await dialog.getByLabel('Hour and minute').fill(time);
