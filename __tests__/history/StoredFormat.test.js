@@ -1,0 +1,66 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {post, story} from '../support/Story';
+
+// Never regenerate these files: they stand for what is on users' phones.
+const read = name => readFileSync(path.join(__dirname, '../fixtures', name));
+
+test('data stored in format 1 opens whole, and can be searched and added to', async () => {
+  const phone = await story([], {
+    values: JSON.parse(read('format-1.json')),
+    databaseFile: new Uint8Array(read('format-1.sqlite')),
+    clockShift: Date.parse('2027-01-05T23:30Z'),
+  });
+  const messages = [{sender: 'Home', text: 'Good night'}];
+
+  expect(phone.saved()).toMatchObject({
+    settings: {theme: 'dark', retention: 'manual', filterOngoing: true},
+    schedules: [
+      {
+        name: 'Night',
+        startMinute: 1320,
+        endMinute: 420,
+        days: 31,
+        bringBack: true,
+      },
+    ],
+    appRules: [
+      {mode: 'quiet_only', scheduleIds: [phone.saved().schedules[0].id]},
+      {mode: 'block'},
+      {isPriority: true},
+    ],
+    keywords: [
+      {text: 'скидка', wholeWord: true, packages: ['app.shop']},
+      {text: 'school', action: 'allow'},
+    ],
+    focus: {active: true, presetMinutes: 60},
+    seenApps: expect.arrayContaining([
+      {packageName: 'system.updater', label: 'Updater'},
+    ]),
+    marks: {hasAskedToRemind: true},
+  });
+  expect(await phone.entries()).toMatchObject([
+    {
+      messages,
+      reason: 'quiet_hours',
+      reasonDetail: 'Night',
+      returnsAt: Date.parse('2027-01-06T07:00Z'),
+    },
+
+    {text: 'Track 2', isOngoing: true, repeatCount: 3, reason: 'blocked'},
+    {text: 'Update ready', appLabel: 'Updater', reason: 'focus'},
+    {
+      title: 'Deals',
+      bigText: 'СКИДКА 🔥 today',
+      subText: 'Shoes',
+      lines: ['One', 'Two'],
+      reason: 'keyword',
+    },
+  ]);
+  expect(await phone.texts({search: 'скидка'})).toEqual(['СКИДКА 🔥']);
+
+  await phone.play(post('d', 'Good night', {messages}), post('e', 'New'));
+  expect((await phone.entries()).map(entry => entry.repeatCount)).toEqual([
+    1, 2, 3, 1, 1,
+  ]);
+});
