@@ -1,15 +1,16 @@
 import {readRows} from './Reading';
-import {BATCH_SIZE} from './Rows';
+import {BATCH_SIZE, slotsFor} from './Rows';
 import {rebuild, wipeLog} from './Texts';
 
-// A row that has been hidden again since it was read is spared.
+// The rows come newest first. One hidden again since it was read is spared.
 const deleteRows = (history, rows) =>
   rows.length > 0 &&
   history.inTurn(() =>
     history.transact([
       {
-        sql: 'DELETE FROM entries WHERE seq = ? AND hiddenAt = ?',
-        rows: rows.map(row => [row.seq, row.hiddenAt]),
+        sql: `DELETE FROM entries NOT INDEXED
+          WHERE hiddenAt <= ? AND seq IN (${slotsFor(rows)})`,
+        rows: [[rows[0].hiddenAt, ...rows.map(row => row.seq)]],
       },
     ]),
   );
