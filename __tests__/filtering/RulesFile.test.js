@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {DAY} from '../../src/Constants';
 import {
   exportRules,
@@ -122,4 +123,15 @@ test.each([
   ],
 ])('a refusal says %j', async (message, toText) => {
   await expect(pick(source, toText())).rejects.toThrow(message);
+});
+
+test('the example in the docs is accepted', async () => {
+  const page = readFileSync(
+    require.resolve('../../docs/rules-file.md'),
+    'utf8',
+  );
+  const {rules} = await pick(source, page.match(/```json([^`]+)```/)[1]);
+  expect(rules.keywords).toMatchObject([
+    {text: 'sale', action: 'hide', enabled: true},
+  ]);
 });

@@ -5,6 +5,7 @@ import {findDuplicate} from './Keywords';
 import Refusal from './Refusal';
 import {
   APP_RULE,
+  ID_FIELDS,
   KEYWORD,
   listOf,
   PREFERENCES,
@@ -15,7 +16,6 @@ import {
 const FORMAT = 'feltbell-rules';
 const VERSION = 1;
 const PREFERENCE_NAMES = Object.keys(PREFERENCES.entries);
-const ID_FIELDS = {appRules: 'packageName', schedules: 'id', keywords: 'id'};
 
 const RULES_FILE = record({
   format: literal(FORMAT),
@@ -92,10 +92,8 @@ const parseJson = text => {
   try {
     // Trimming also takes off a byte-order mark.
     return JSON.parse(text.trim());
-  } catch {
-    throw new Refusal(
-      'This is not a Feltbell rules file: it is not valid JSON in UTF-8.',
-    );
+  } catch (error) {
+    throw new Refusal(`This file is not valid JSON in UTF-8. ${error.message}`);
   }
 };
 
@@ -130,33 +128,3 @@ export const readRulesFile = text => {
   const {settings, appRules, schedules, keywords} = output;
   return {settings, appRules, schedules, keywords};
 };
-
-const substanceOf = item =>
-  JSON.stringify({...item, label: null, createdAt: null, updatedAt: null});
-
-const compareLists = (current, incoming, field) => {
-  const before = new Map(current.map(item => [item[field], substanceOf(item)]));
-  const kept = new Set(incoming.map(item => item[field]));
-  return {
-    added: incoming.filter(item => !before.has(item[field])),
-    changed: incoming.filter(
-      item =>
-        before.has(item[field]) &&
-        before.get(item[field]) !== substanceOf(item),
-    ),
-    removed: current.filter(item => !kept.has(item[field])),
-  };
-};
-
-/** What an import would do to each list, and the settings it would change. */
-export const compareRules = (current, incoming) => ({
-  ...Object.fromEntries(
-    Object.entries(ID_FIELDS).map(([list, field]) => [
-      list,
-      compareLists(current[list], incoming[list], field),
-    ]),
-  ),
-  settings: Object.entries(incoming.settings).filter(
-    ([name, value]) => current.settings[name] !== value,
-  ),
-});

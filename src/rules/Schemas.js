@@ -102,3 +102,10 @@ export const PREFERENCES = record({
 });
 
 export const SETTINGS = record({...PREFERENCES.entries, onboardingDone: flag});
+
+/** The field that tells apart the items of each list. */
+export const ID_FIELDS = {
+  appRules: 'packageName',
+  schedules: 'id',
+  keywords: 'id',
+};

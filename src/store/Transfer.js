@@ -1,6 +1,7 @@
 import {MAX_RULES_FILE_BYTES} from '../Constants';
 import Refusal from '../rules/Refusal';
-import {compareRules, readRulesFile, writeRulesFile} from '../rules/RulesFile';
+import {compareRules} from '../rules/RuleChanges';
+import {readRulesFile, writeRulesFile} from '../rules/RulesFile';
 import {editRules} from './Editing';
 import {purgeExpired} from './Erasing';
 import {countExpiring} from './Queries';
