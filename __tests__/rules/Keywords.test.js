@@ -42,6 +42,9 @@ describe('matching', () => {
     ['sale', 'sale2', false],
     ['sale', '🔥sale🔥', true],
     ['sale', 'Sale™', true],
+    ['sale', 'ℹ️Sale℠', true],
+    ['sale', 'The sale’s over', true],
+    ['won', 'I won’t be late', false],
     ['sale', 'saleé', false],
     ['sale', '𐐀sale', false],
     ['sale', '今日SALE開催', true],
@@ -79,7 +82,7 @@ describe('validation', () => {
 
   test.each([
     [{text: '   '}, 'Enter a word'],
-    [{text: '\u200b\u2060'}, 'Enter a word'],
+    [{text: '\u200b\u2060\u0001'}, 'Enter a word'],
     [{text: 'x'.repeat(51)}, '50 characters'],
     [{text: 'STRASSE'}, '“Straße” is already'],
     [{text: 'Offer'}, 'the same apps'],

@@ -2,7 +2,7 @@ const BEYOND_ASCII = /[\u0080-\uffff]/;
 const SIGNS_BEYOND_ASCII = /[\u0080-\uffff][\udc00-\udfff]?/g;
 const UNUSUAL = /[^ -~]/;
 const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/u;
-const SPACES = /[\s\u0085\u2800]+/g;
+const SPACES = /[\s\p{Cc}\u2800]+/gu;
 const DOTTED_I = /I\u0307+/g;
 
 const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
@@ -18,13 +18,22 @@ const TYPED = new Map([
   ...alphabetFrom(0x1f150),
   ...alphabetFrom(0x1f170),
   ...[...'ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘꞯʀꜱᴛᴜᴠᴡxʏᴢ'].map((small, i) => [small, ALPHABET[i]]),
+  // Arabic's stretching stroke, and lines under or through a letter.
+  ...allAs('', '\u0640\u0332\u0333\u0335\u0336'),
+  ['\u2044', '/'],
   ['™', ' TM'],
+  ['℠', ' SM'],
+  ['ℹ', '🛈'],
 ]);
 
-// The pattern is slow on Hermes, so each sign's answer is added to the table.
+// This is slow on Hermes, so each sign's answer is added to the table.
 const asTyped = sign => {
   if (!TYPED.has(sign)) {
-    TYPED.set(sign, INVISIBLE.test(sign) ? '' : sign);
+    const parts = INVISIBLE.test(sign) ? '' : sign.normalize('NFKC');
+    TYPED.set(
+      sign,
+      Array.from(parts, part => TYPED.get(part) ?? part).join(''),
+    );
   }
   return TYPED.get(sign);
 };

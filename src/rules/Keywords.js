@@ -12,13 +12,17 @@ const splitsWord = (text, index) =>
   isSpacedLetter(Array.from(text.substring(index - 2, index)).pop()) &&
   isSpacedLetter(Array.from(text.substring(index, index + 2))[0]);
 
+// The apostrophe in "won't" ends no word, though the one in "sale's" does.
+const runsOn = (text, end) =>
+  splitsWord(text, end) || text.startsWith("N'T", end - 1);
+
 /** Where a folded term next stands in a folded text, or -1. */
 export const indexOfTerm = (text, {folded, wholeWord}, from) => {
   let index = text.indexOf(folded, from);
   while (
     wholeWord &&
     index !== -1 &&
-    (splitsWord(text, index) || splitsWord(text, index + folded.length))
+    (splitsWord(text, index) || runsOn(text, index + folded.length))
   ) {
     index = text.indexOf(folded, index + 1);
   }
