@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import shared, {RADIUS} from '../Styles';
 import {listDays} from '../wording/Times';
 import Label from './Label';
+import Surface from './Surface';
 import Touchable from './Touchable';
 
 const DayPicker = ({days, onChange}) => (
@@ -13,20 +14,26 @@ const DayPicker = ({days, onChange}) => (
         role="checkbox"
         aria-label={name}
         aria-checked={isOn}
-        color={isOn ? 'primary' : 'container'}
+
         onPress={() => onChange(days ^ bit)}
         style={[shared.centre, styles.day]}>
-        <Label kind="label" color={isOn ? 'onPrimary' : 'muted'}>
-          {name[0]}
-        </Label>
+        <Surface
+          color={isOn ? 'primary' : 'container'}
+          style={[shared.centre, styles.disc]}>
+          <Label kind="label" color={isOn ? 'onPrimary' : 'muted'}>
+            {name[0]}
+          </Label>
+        </Surface>
       </Touchable>
     ))}
   </View>
 );
 
 const styles = StyleSheet.create({
-  week: {flexDirection: 'row', flexWrap: 'wrap', gap: 3},
-  day: {flexGrow: 1, flexBasis: 44, maxWidth: 52, borderRadius: RADIUS},
+  // Reaches into the margins, so that seven targets fit the narrowest phone.
+  week: {flexDirection: 'row', marginHorizontal: -10},
+  day: {flex: 1, borderRadius: RADIUS},
+  disc: {minWidth: 40, minHeight: 40, borderRadius: RADIUS},
 });
 
 export default React.memo(DayPicker);

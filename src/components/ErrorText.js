@@ -1,17 +1,14 @@
 import React from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Label from './Label';
 
 const ErrorText = ({children}) =>
   children ? (
-    <Label
-      role="alert"
-      aria-live="polite"
-      kind="detail"
-      color="error"
-      style={styles.error}>
-      {children}
-    </Label>
+    <View aria-live="polite">
+      <Label role="alert" kind="detail" color="error" style={styles.error}>
+        {children}
+      </Label>
+    </View>
   ) : null;
 
 const styles = StyleSheet.create({error: {paddingHorizontal: 4}});

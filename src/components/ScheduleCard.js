@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingEnd: 8,
     paddingBottom: 8,
   },
-  apps: {flexGrow: 1, flexBasis: 120},
+  apps: {flexGrow: 1, minWidth: 0, flexBasis: 120},
 });
 
 export default React.memo(ScheduleCard);

@@ -8,13 +8,8 @@ import Surface from './Surface';
 
 const Snackbar = ({text, onUndo, onDismiss}) => (
   <Surface color="inverse" style={[shared.column, styles.bar]}>
-    <View style={styles.content}>
-      <Label
-        role="alert"
-        aria-live="polite"
-        kind="detail"
-        color="onInverse"
-        style={styles.text}>
+    <View aria-live="polite" style={styles.content}>
+      <Label role="alert" kind="detail" color="onInverse" style={styles.text}>
         {text}
       </Label>
       {onUndo && (

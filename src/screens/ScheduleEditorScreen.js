@@ -64,7 +64,7 @@ const ScheduleEditorScreen = ({route}) => {
         />
         <SwitchRow
           title="Bring back afterwards"
-          detail="Snoozes what it hides, so the originals return at the end with their reply buttons. A snooze cannot be cut short, even by switching the schedule off."
+          detail="Snoozes what it hides, so the originals return at the end with their reply buttons. A snooze cannot be cut short, and Android may hold that chat’s later messages with it, even always-allowed ones."
           isOn={draft.bringBack}
           onChange={bringBack => change({bringBack})}
         />
