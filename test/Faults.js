@@ -17,3 +17,6 @@ export const fail = ({faults}, calls, isFailing = true) =>
 export const dieAfter = ({faults}, calls) => {
   faults.diesAfter = call => calls.includes(call);
 };
+
+/** What a call that was made to fail throws. */
+export class StagedFailure extends Error {}

@@ -72,9 +72,7 @@ export const createPhone = ({
       keyValue: expose('keyValue', keyValue),
       files: expose('files', files),
     });
-    if (state.isConnected) {
-      connect();
-    }
+    connect();
     report('restart');
   };
 
@@ -179,10 +177,7 @@ export const createPhone = ({
     reboot: () => {
       state.shade.clear();
       Object.assign(state.reminder, {alarmAt: null, isShowing: false});
-      Object.assign(state, {
-        isMuted: false,
-        isConnected: state.isAccessGranted,
-      });
+      state.isMuted = false;
       restart();
       signal(SIGNAL.BOOTED);
     },

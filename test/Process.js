@@ -1,3 +1,5 @@
+import {StagedFailure} from './Faults';
+
 const isSubscription = method => /^on[A-Z]/.test(method);
 const never = () => new Promise(() => {});
 
@@ -22,7 +24,7 @@ export const createProcess = ({faults, onCall, onDeath}) => {
         return never();
       }
       if (faults.failing.has(name)) {
-        throw new Error(`${name} failed`);
+        throw new StagedFailure(`${name} failed`);
       }
       const result = call(...args);
       onCall(name, args);

@@ -78,3 +78,28 @@ test('an uninstalled app leaves the list, but keeps its rule and its entries', a
   ]);
   expect(await phone.entries()).toMatchObject([{appLabel: 'Chat'}]);
 });
+
+test('Quiet Hours are caught up in a new time zone', async () => {
+  const phone = await story([
+    ...QUIET,
+    after(2 * HOUR),
+    HELLO,
+    {zone: 'Asia/Tokyo'},
+    OFF,
+    post('b', 'Late'),
+    ON,
+  ]);
+  expect(phone.shade()).toEqual(['a']);
+});
+
+test('what came during a Focus that Quiet Hours have followed is hidden', async () => {
+  const phone = await story([
+    ...QUIET,
+    {focus: 25},
+    OFF,
+    HELLO,
+    after(11 * HOUR),
+    ON,
+  ]);
+  expect(await phone.entries()).toMatchObject([{reason: 'quiet_hours'}]);
+});

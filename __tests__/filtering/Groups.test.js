@@ -8,6 +8,44 @@ const summary = (text, fields) =>
 
 test.each([
   [
+    'an old lone summary that no rule hides',
+    [SALE, summary('Rent'), after(60000), child('a', 'sale')],
+    [],
+    ['Rent', 'sale'],
+  ],
+  [
+    'an old lone summary that Focus now hides',
+    [summary('Rent'), after(60000), {focus: 25}, child('a', 'Hi')],
+    [],
+    ['Rent', 'Hi'],
+  ],
+  [
+    'a summary that a pause let through',
+    [
+      BLOCK_CHAT,
+      child('a', 'Hi'),
+      {pause: 15},
+      summary('Rent'),
+      after(1000000),
+      {phone: 'killApp'},
+    ],
+    ['s'],
+    ['Hi'],
+  ],
+  [
+    'a child still waiting to be saved',
+    [
+      SALE,
+      {phone: 'failWrites'},
+      child('a', 'sale'),
+      summary('1 new'),
+      {phone: 'heal'},
+      {phone: 'openApp'},
+    ],
+    [],
+    ['sale'],
+  ],
+  [
     'a summary before its child',
     [BLOCK_CHAT, summary('1 new'), child('a', 'Hi')],
     [],

@@ -94,6 +94,34 @@ test('a persistent notification stays away, in one row, however late it returns'
   expect(phone.shade()).toEqual(['a']);
 });
 
+test('a snooze that never came back does not let later text take its row', async () => {
+  const status = text => post('a', text, {isOngoing: true});
+  const phone = await story([
+    BLOCK_CHAT,
+    {settings: {filterOngoing: true}},
+    status('Code 4411'),
+  ]);
+  phone.state.snoozed.clear();
+  await phone.play(after(7 * DAY), status('Code 9000'));
+  expect(await phone.texts()).toEqual(['Code 9000', 'Code 4411']);
+});
+
+test.each([-MINUTE, MINUTE])(
+  'an update is kept after the clock goes back to %i',
+  async time => {
+    const update = text => post('a', text, {hasProgress: true});
+    const phone = await story([
+      BLOCK_CHAT,
+      update('1%'),
+      after(5 * MINUTE),
+      update('2%'),
+      after(time),
+      update('3%'),
+    ]);
+    expect(await counts(phone)).toEqual([['3%', 3]]);
+  },
+);
+
 describe('bringing back', () => {
   const EVENING = [
     {schedule: {...NIGHT, bringBack: true}},
@@ -133,6 +161,11 @@ describe('bringing back', () => {
       ['Hello', 1],
       ['Hello', 1],
     ]);
+  });
+
+  test('so are the same words hours later in the night', async () => {
+    const phone = await story([...EVENING, after(15 * HOUR), HELLO]);
+    expect(await phone.texts()).toEqual(['Hello', 'Hello']);
   });
 
   test('so are words that another message had replaced while snoozed', async () => {

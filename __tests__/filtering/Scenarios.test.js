@@ -39,3 +39,17 @@ test('a step that is not understood is named', async () => {
     'step 1: the phone cannot "melt"',
   );
 });
+
+test('a step that a staged fault stops does not end the replay', async () => {
+  const steps = [
+    {focus: 25},
+    {post: {key: 'a', packageName: 'app.chat', text: 'Hi'}},
+    {phone: 'failWrites'},
+    {delete: 'Hi'},
+    {look: {}},
+  ];
+  expect(await replay({steps})).toMatchObject({
+    refused: [],
+    looks: [{history: [{text: 'Hi'}]}],
+  });
+});

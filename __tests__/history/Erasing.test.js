@@ -153,3 +153,17 @@ test('a progress update leaves nothing of the text it replaces', async () => {
   const phone = await story([BLOCK_CHAT, update(1), update(2)]);
   expect(tokensIn(fileOf(phone))).toEqual(['secret2x']);
 });
+
+test('a repeat that was waiting does not bring a deleted entry back', async () => {
+  const one = post('a', 'One');
+  const phone = await story([
+    BLOCK_CHAT,
+    one,
+    {phone: 'failWrites'},
+    one,
+    {phone: 'heal'},
+    {delete: 'One'},
+    post('b', 'Two'),
+  ]);
+  expect(await phone.texts()).toEqual(['Two']);
+});

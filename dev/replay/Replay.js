@@ -1,4 +1,5 @@
 import Refusal from '../../src/rules/Refusal';
+import {StagedFailure} from '../../test/Faults';
 import {look} from './Look';
 import {startPhone} from './ScenarioPhone';
 import {STEPS} from './Steps';
@@ -27,10 +28,11 @@ export const replay = async ({steps}) => {
         await takeStep(phone, step);
       }
     } catch (error) {
-      if (!(error instanceof Refusal)) {
+      if (error instanceof Refusal) {
+        result.refused.push(index);
+      } else if (!(error instanceof StagedFailure)) {
         throw new Error(`step ${index}: ${error.message}`, {cause: error});
       }
-      result.refused.push(index);
     }
   }
   phone.database.close();

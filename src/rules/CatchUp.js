@@ -1,18 +1,28 @@
 import {REASON} from '../Constants';
 import {decide} from './Decision';
 
+// A session that ran out keeps its end, so it can be asked about the past.
+const unexpired = session => ({
+  ...session,
+  active: session.active || session.endsAt !== null,
+});
+
 /**
- * Whether a notification found in the shade would have been hidden on arrival.
+ * The verdict that a notification found in the shade would have had on arrival.
  * That is knowable only if it came under today's rules, and for Quiet Hours in
- * today's time zone. Anything else may have been let through on purpose.
+ * today's time zone. Otherwise this is null: it may have been let through.
  */
-export const wasMissed = (event, rules, marks, utcOffset) => {
+export const verdictOnArrival = (event, rules, marks, utcOffset) => {
   const {postedAt} = event;
   if (marks.rulesChangedAt === null || postedAt <= marks.rulesChangedAt) {
-    return false;
+    return null;
   }
-  const {isHidden, step} = decide(event, rules, postedAt, utcOffset);
-  return (
-    isHidden && (step !== REASON.QUIET_HOURS || postedAt > marks.zoneChangedAt)
-  );
+  const sessions = {
+    focus: unexpired(rules.focus),
+    pause: unexpired(rules.pause),
+  };
+  const verdict = decide(event, {...rules, ...sessions}, postedAt, utcOffset);
+  return verdict.step === REASON.QUIET_HOURS && postedAt <= marks.zoneChangedAt
+    ? null
+    : verdict;
 };

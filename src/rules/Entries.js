@@ -45,26 +45,37 @@ export const identityOf = (entry, content = contentOf(entry)) =>
     isStatus(entry) ? '' : content,
   ].join('\n');
 
+// However late, since the phone may have been off when the snooze ended.
+const isReturning = (stored, sighting) =>
+  stored.returnsAt !== null &&
+  sighting.postedAt >= stored.returnsAt - REPEAT_WINDOW &&
+  contentOf(sighting) === contentOf(stored);
+
+// It seems to come before the stored one only because the clock was set back.
+const isAfterClockChange = (stored, {postedAt, hiddenAt}) =>
+  postedAt <= hiddenAt && hiddenAt < stored.lastPostedAt;
+
 /**
  * What a stored entry becomes after another sighting of the same identity: the
  * same object if nothing changes, or null if the sighting needs its own row.
  */
 export const absorb = (stored, sighting) => {
   const {postedAt, isNotRemoved, returnsAt} = sighting;
-  if (postedAt >= stored.postedAt && postedAt <= stored.lastPostedAt) {
+  const isLatest =
+    postedAt > stored.lastPostedAt || isAfterClockChange(stored, sighting);
+  if (!isLatest && postedAt >= stored.postedAt) {
     const hasNewOutcome =
       postedAt === stored.lastPostedAt && isNotRemoved !== stored.isNotRemoved;
     return hasNewOutcome ? {...stored, isNotRemoved, returnsAt} : stored;
   }
-  const isReturning = stored.returnsAt !== null;
-  if (
-    !isReturning &&
-    Math.abs(postedAt - stored.lastPostedAt) > REPEAT_WINDOW
-  ) {
+  const isRecent = Math.abs(postedAt - stored.lastPostedAt) <= REPEAT_WINDOW;
+  if (!isRecent && !isReturning(stored, sighting)) {
     return null;
   }
-  const repeatCount = stored.repeatCount + 1;
-  return postedAt < stored.postedAt
-    ? {...stored, postedAt, repeatCount}
-    : {...stored, ...sighting, postedAt: stored.postedAt, repeatCount};
+  return {
+    ...stored,
+    ...(isLatest && sighting),
+    postedAt: Math.min(postedAt, stored.postedAt),
+    repeatCount: stored.repeatCount + 1,
+  };
 };

@@ -44,3 +44,6 @@ export const textsOf = ({title, text, bigText, subText, lines, messages}) => {
 
 export const messageLine = ({sender, text}) =>
   [sender, text].filter(Boolean).join(': ');
+
+export const groupOf = ({packageName, groupKey}) =>
+  `${packageName} ${groupKey}`;

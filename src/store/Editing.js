@@ -57,13 +57,13 @@ export const setMarks = fields =>
  */
 export const editRules =
   change =>
-  (dispatch, getState, {clock, lastLetThrough}) =>
+  (dispatch, getState, {clock, letThrough}) =>
     dispatch(
       editValues((saved, now) => ({
         ...change(saved, now),
         marks: {
           ...saved.marks,
-          rulesChangedAt: Math.max(now, lastLetThrough.postedAt),
+          rulesChangedAt: Math.max(now, letThrough.latest()),
           zone: clock.zone(),
         },
       })),

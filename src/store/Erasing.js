@@ -4,14 +4,18 @@ import {compact, eraseEntries, eraseEntry} from '../services/history/Erasing';
 import {restoreEntry} from '../services/history/Saving';
 import {reclaimSpace} from '../services/history/Texts';
 import {attempt} from './Diagnostics';
+import {keepEntries} from './Hiding';
 import {selectIsReady, selectSettings} from './Selectors';
 import {historyEdited, statusChanged} from './StatusSlice';
 
-// Screens query again even after a failure, since part of it may have been done.
+// Waiting rows go in first, so that none can bring deleted text back. Screens
+// query again even after a failure, since part of the work may have been done.
 const editHistory =
   work =>
-  (dispatch, getState, {history}) =>
-    work(history).finally(() => dispatch(historyEdited()));
+  async (dispatch, getState, {history}) => {
+    await dispatch(keepEntries([]));
+    await work(history).finally(() => dispatch(historyEdited()));
+  };
 
 export const deleteEntry = entry =>
   editHistory(history => eraseEntry(history, entry));
@@ -26,9 +30,9 @@ export const deleteMatching = filter =>
 export const clearHistory =
   lastSeq =>
   async (dispatch, getState, {backlog, history}) => {
-    await dispatch(deleteMatching({lastSeq}));
     await backlog.clear();
     dispatch(statusChanged({waitingRows: 0}));
+    await dispatch(deleteMatching({lastSeq}));
     await dispatch(attempt(LOG.CLEANUP_FAILED, () => compact(history)));
   };
 

@@ -1,11 +1,9 @@
-import {wasMissed} from '../rules/CatchUp';
 import {decide, returnTime} from '../rules/Decision';
 import {toEntry} from '../rules/Entries';
-import {BATCH_SIZE} from '../services/history/Rows';
-import {cameWithHiddenChild, filterSummaries, readShade} from './Groups';
+import {filterSummaries} from './Groups';
 import {keepEntries, removeSaved} from './Hiding';
 import {noteApps, noteLetThrough, noteZone} from './Notes';
-import {selectMarks, selectRules} from './Selectors';
+import {selectRules} from './Selectors';
 
 // One batch is judged by one set of rules, at one instant.
 const createJudge = (rules, {now: readTime, utcOffset}) => {
@@ -24,6 +22,7 @@ const createJudge = (rules, {now: readTime, utcOffset}) => {
 export const filterEvents =
   events =>
   async (dispatch, getState, {clock}) => {
+    await dispatch(noteZone());
     const judge = createJudge(selectRules(getState()), clock);
     const letThrough = [];
     const entries = [];
@@ -44,40 +43,6 @@ export const filterEvents =
       await dispatch(filterSummaries(summaries, children, judge));
     }
     await Promise.all(
-      [noteLetThrough(letThrough), noteApps(events), noteZone()].map(dispatch),
+      [noteLetThrough(letThrough), noteApps(events)].map(dispatch),
     );
-  };
-
-/** Filters what reached the shade while nobody was listening. */
-export const catchUp =
-  () =>
-  async (dispatch, getState, {clock}) => {
-    await dispatch(noteZone());
-    const showing = (await dispatch(readShade())) ?? [];
-    showing.sort((a, b) => a.postedAt - b.postedAt);
-    while (showing.length > 0) {
-      const batch = showing.splice(0, BATCH_SIZE);
-      const state = getState();
-      const missed = new Set(
-        batch.filter(event =>
-          wasMissed(
-            event,
-            selectRules(state),
-            selectMarks(state),
-            clock.utcOffset,
-          ),
-        ),
-      );
-      // A kill can come between the last child's removal and its summary's.
-      for (const summary of batch.filter(event => event.isGroupSummary)) {
-        if (await dispatch(cameWithHiddenChild(summary))) {
-          missed.add(summary);
-        }
-      }
-      await dispatch(filterEvents([...missed]));
-      const others = batch.filter(event => !missed.has(event));
-      await Promise.all(
-        [noteLetThrough(others), noteApps(others)].map(dispatch),
-      );
-    }
   };

@@ -1,5 +1,5 @@
 import {LOG, PASS} from '../Constants';
-import {readEvent} from '../rules/Events';
+import {groupOf, readEvent} from '../rules/Events';
 import {hasSavedChild} from '../services/history/Saving';
 import {attempt} from './Diagnostics';
 import {
@@ -8,8 +8,6 @@ import {
   removeFromShade,
   removeSaved,
 } from './Hiding';
-
-const groupOf = ({packageName, groupKey}) => `${packageName} ${groupKey}`;
 
 /** What is showing, in these groups or in all. Undefined if Android won't say. */
 export const readShade = (groupKeys = null) =>
@@ -21,17 +19,19 @@ export const readShade = (groupKeys = null) =>
 
 export const cameWithHiddenChild =
   summary =>
-  (dispatch, getState, {history}) =>
+  (dispatch, getState, {backlog, history}) =>
+    backlog.hasChildOf(summary) ||
     hasSavedChild(history, summary).catch(() => false);
 
 /**
  * Deals with the summaries just posted, and those of the children just hidden.
  * Android removes a summary's children with it, so one with a child showing
- * always stays. One whose children were hidden goes too, with no row. Any other
- * stands alone, and is judged like every notification.
+ * always stays. It goes with its last child, and has no row if it came with
+ * one. Otherwise it may say something of its own, so it is saved first.
  */
 export const filterSummaries =
-  (posted, hiddenChildren, judge) => async dispatch => {
+  (posted, hiddenChildren, judge) =>
+  async (dispatch, getState, {letThrough}) => {
     const groupKeys = new Set(
       [...posted, ...hiddenChildren].map(each => each.groupKey),
     );
@@ -42,23 +42,38 @@ export const filterSummaries =
     const occupied = new Set(
       showing.filter(event => !event.isGroupSummary).map(groupOf),
     );
-    const emptied = new Set(hiddenChildren.map(groupOf));
+    const emptied = new Map(
+      hiddenChildren.map(child => [groupOf(child), child]),
+    );
     const childless = [
       ...posted.filter(event => !emptied.has(groupOf(event))),
       ...showing.filter(event => emptied.has(groupOf(event))),
     ].filter(event => !occupied.has(groupOf(event)));
 
+    posted
+      .filter(event => occupied.has(groupOf(event)))
+      .forEach(letThrough.noteChildAt);
+
     const leftovers = [];
     const lone = [];
     for (const summary of childless) {
       const verdict = judge.decide(summary);
+      const lastChild = emptied.get(groupOf(summary));
       const hadChildren =
-        emptied.has(groupOf(summary)) ||
+        (lastChild && letThrough.hadChildUnder(summary)) ||
         (await dispatch(cameWithHiddenChild(summary)));
-      if (hadChildren && (verdict.isHidden || verdict.step === PASS.NO_RULE)) {
-        leftovers.push(judge.toEntry(summary, verdict));
-      } else if (verdict.isHidden) {
-        lone.push(judge.toEntry(summary, verdict));
+      const followsChildren =
+        verdict.step === PASS.NO_RULE && (lastChild || hadChildren);
+      if (verdict.isHidden || followsChildren) {
+        const entry = judge.toEntry(summary, verdict);
+        const {reason, reasonDetail, ruleId} =
+          (followsChildren && lastChild) || entry;
+        (hadChildren ? leftovers : lone).push({
+          ...entry,
+          reason,
+          reasonDetail,
+          ruleId,
+        });
       }
     }
     const kept = await dispatch(keepEntries(lone));

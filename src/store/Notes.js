@@ -28,20 +28,25 @@ export const noteApps = events => (dispatch, getState) => {
   );
 };
 
+/** Notes up to when Quiet Hours may have been judged in another time zone. */
 export const noteZone =
   () =>
-  (dispatch, getState, {clock}) =>
+  (dispatch, getState, {clock, letThrough}) =>
     selectSchedules(getState()).length > 0 &&
     selectMarks(getState()).zone !== clock.zone() &&
-    dispatch(setMarks({zone: clock.zone(), zoneChangedAt: clock.now()}));
+    dispatch(
+      setMarks({
+        zone: clock.zone(),
+        zoneChangedAt: letThrough.isComplete()
+          ? letThrough.latest()
+          : clock.now(),
+      }),
+    );
 
 export const noteLetThrough =
   events =>
-  async (dispatch, getState, {history, lastLetThrough}) => {
-    lastLetThrough.postedAt = Math.max(
-      lastLetThrough.postedAt,
-      ...events.map(event => event.postedAt),
-    );
+  async (dispatch, getState, {history, letThrough}) => {
+    events.forEach(letThrough.add);
     const keys = events.map(event => event.key);
     if (
       keys.length > 0 &&

@@ -67,16 +67,9 @@ export const pauseFiltering = minutes =>
 export const resumeFiltering = () =>
   thenSyncFocus(editRules(() => ({pause: NO_SESSION})));
 
-const endExpired = ({focus, pause, marks}, now) => ({
+const endExpired = ({focus, pause}, now) => ({
   ...(hasExpired(focus, now) && {focus: {...focus, active: false}}),
-  ...(hasExpired(pause, now) && {
-    pause: {...pause, active: false},
-    // All that came during the pause was let through.
-    marks: {
-      ...marks,
-      rulesChangedAt: Math.max(marks.rulesChangedAt, pause.endsAt - 1),
-    },
-  }),
+  ...(hasExpired(pause, now) && {pause: {...pause, active: false}}),
 });
 
 /** Marks a Focus or pause that has run out as over. No timer does this. */

@@ -1,10 +1,11 @@
 import {LOG, SIGNAL} from '../Constants';
 import {readEvent} from '../rules/Events';
 import {BATCH_SIZE} from '../services/history/Rows';
+import {catchUp} from './CatchUp';
 import {checkListener} from './Connection';
 import {attempt, record} from './Diagnostics';
 import {purgeExpired} from './Erasing';
-import {catchUp, filterEvents} from './Filtering';
+import {filterEvents} from './Filtering';
 import {loadRules} from './Loading';
 import {forgetApp} from './Notes';
 import {selectHistoryRevision, selectIsReady} from './Selectors';

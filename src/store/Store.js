@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {createBacklog} from '../services/history/Backlog';
 import {connectHistory} from '../services/history/Schema';
+import {createLetThrough} from '../services/LetThrough';
 import {createQueue} from '../services/Queue';
 import saved from './SavedSlice';
 import status from './StatusSlice';
@@ -17,7 +18,7 @@ export const createStore = ({database, ...device}) => {
       signals: createQueue(),
       cleanup: createQueue(),
     },
-    lastLetThrough: {postedAt: 0},
+    letThrough: createLetThrough(),
   };
   return configureStore({
     reducer: {saved, status},

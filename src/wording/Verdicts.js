@@ -61,10 +61,10 @@ export const STEPS = {
 export const explainVerdict = ({step, keyword, schedule}, appLabel) =>
   STEPS[step].explain(appLabel, keyword?.text ?? schedule?.name);
 
-export const explainEntry = ({reason, appLabel}) =>
+export const explainEntry = ({reason, appLabel, isGroupSummary}) =>
   ({
     [REASON.BLOCKED]: `${appLabel} was set to Always block.`,
     [REASON.FOCUS]: `Focus was running, and ${appLabel} was not Priority.`,
     [REASON.QUIET_HOURS]: `${appLabel} was following this schedule.`,
-    [REASON.KEYWORD]: 'Its text contained this keyword.',
+    [REASON.KEYWORD]: `Its ${isGroupSummary ? 'group' : 'text'} contained this keyword.`,
   })[reason];

@@ -1,5 +1,6 @@
-import {MAX_WAITING_ROWS} from '../../Constants';
+import {GROUP_WINDOW, MAX_WAITING_ROWS} from '../../Constants';
 import {identityOf} from '../../rules/Entries';
+import {groupOf} from '../../rules/Events';
 import {BATCH_SIZE} from './Rows';
 import {saveSightings} from './Saving';
 
@@ -36,6 +37,13 @@ export const createBacklog = history => {
         const isSaved = sightings.length === 0 || (await trySave(sightings));
         return {isSaved, kept: isSaved ? sightings : sightings.filter(admit)};
       }),
+    hasChildOf: summary =>
+      Array.from(waiting.values()).some(
+        each =>
+          !each.isGroupSummary &&
+          groupOf(each) === groupOf(summary) &&
+          Math.abs(each.postedAt - summary.postedAt) <= GROUP_WINDOW,
+      ),
     size: () => waiting.size,
     clear: () => inTurn(() => waiting.clear()),
   };

@@ -15,8 +15,8 @@ const deleteRows = (history, rows) =>
     ]),
   );
 
-export const eraseEntry = async (history, entry) => {
-  await deleteRows(history, [entry]);
+export const eraseEntry = async (history, {seq}) => {
+  await deleteRows(history, [{seq, hiddenAt: Number.MAX_SAFE_INTEGER}]);
   await wipeLog(history);
 };
 
