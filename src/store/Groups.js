@@ -23,6 +23,45 @@ export const cameWithHiddenChild =
     backlog.hasChildOf(summary) ||
     hasSavedChild(history, summary).catch(() => false);
 
+const occupiedGroups = showing =>
+  new Set(showing.filter(event => !event.isGroupSummary).map(groupOf));
+
+// A summary with no child showing: null if it stays, else `{entry, needsRow}`.
+const judgeSummary =
+  (summary, lastChild, judge) =>
+  async (dispatch, getState, {letThrough}) => {
+    const verdict = judge.decide(summary);
+    const entry = judge.toEntry(summary, verdict);
+    const hadChildren =
+      (lastChild && letThrough.hadChildUnder(summary)) ||
+      (await dispatch(cameWithHiddenChild(summary)));
+    if (verdict.step === PASS.NO_RULE && (lastChild || hadChildren)) {
+      const {reason, reasonDetail, ruleId} = lastChild ?? entry;
+      return {
+        entry: {...entry, reason, reasonDetail, ruleId},
+        needsRow: !hadChildren,
+      };
+    }
+    return verdict.isHidden ? {entry, needsRow: !hadChildren} : null;
+  };
+
+const removeSummaries = going => async dispatch => {
+  const entriesWhere = needsRow =>
+    going.filter(each => each.needsRow === needsRow).map(each => each.entry);
+  const kept = await dispatch(keepEntries(entriesWhere(true)));
+  // A child may have come while the database was busy.
+  const showing = await dispatch(
+    readShade(going.map(({entry}) => entry.groupKey)),
+  );
+  const occupied = showing && occupiedGroups(showing);
+  const canGo = entry => occupied && !occupied.has(groupOf(entry));
+  await Promise.all([
+    dispatch(removeFromShade(entriesWhere(false).filter(canGo))),
+    dispatch(removeSaved(kept.filter(canGo))),
+    dispatch(markNotRemoved(kept.filter(entry => !canGo(entry)))),
+  ]);
+};
+
 /**
  * Deals with the summaries just posted, and those of the children just hidden.
  * Android removes a summary's children with it, so one with a child showing
@@ -39,54 +78,28 @@ export const filterSummaries =
     if (!showing) {
       return;
     }
-    const occupied = new Set(
-      showing.filter(event => !event.isGroupSummary).map(groupOf),
-    );
-    const emptied = new Map(
+    const occupied = occupiedGroups(showing);
+    const lastChildren = new Map(
       hiddenChildren.map(child => [groupOf(child), child]),
     );
-    const childless = [
-      ...posted.filter(event => !emptied.has(groupOf(event))),
-      ...showing.filter(event => emptied.has(groupOf(event))),
-    ].filter(event => !occupied.has(groupOf(event)));
-
-    posted
-      .filter(event => occupied.has(groupOf(event)))
-      .forEach(letThrough.noteChildAt);
-
-    const leftovers = [];
-    const lone = [];
-    for (const summary of childless) {
-      const verdict = judge.decide(summary);
-      const lastChild = emptied.get(groupOf(summary));
-      const hadChildren =
-        (lastChild && letThrough.hadChildUnder(summary)) ||
-        (await dispatch(cameWithHiddenChild(summary)));
-      const followsChildren =
-        verdict.step === PASS.NO_RULE && (lastChild || hadChildren);
-      if (verdict.isHidden || followsChildren) {
-        const entry = judge.toEntry(summary, verdict);
-        const {reason, reasonDetail, ruleId} =
-          (followsChildren && lastChild) || entry;
-        (hadChildren ? leftovers : lone).push({
-          ...entry,
-          reason,
-          reasonDetail,
-          ruleId,
-        });
+    const summaries = [
+      ...posted.filter(event => !lastChildren.has(groupOf(event))),
+      ...showing.filter(
+        event => event.isGroupSummary && lastChildren.has(groupOf(event)),
+      ),
+    ];
+    const going = [];
+    for (const summary of summaries) {
+      const group = groupOf(summary);
+      if (occupied.has(group)) {
+        letThrough.noteChildAt(summary);
+      } else {
+        going.push(
+          await dispatch(judgeSummary(summary, lastChildren.get(group), judge)),
+        );
       }
     }
-    const kept = await dispatch(keepEntries(lone));
-
-    // A child may have come while the database was busy.
-    const latest = await dispatch(readShade([...groupKeys]));
-    const isStillChildless = entry =>
-      latest?.every(
-        event => event.isGroupSummary || groupOf(event) !== groupOf(entry),
-      );
-    await Promise.all([
-      dispatch(removeFromShade(leftovers.filter(isStillChildless))),
-      dispatch(removeSaved(kept.filter(isStillChildless))),
-      dispatch(markNotRemoved(kept.filter(entry => !isStillChildless(entry)))),
-    ]);
+    if (going.some(Boolean)) {
+      await dispatch(removeSummaries(going.filter(Boolean)));
+    }
   };
