@@ -4,6 +4,7 @@ import initSqlJs from 'sql.js';
 import {MODE, REASON, SIGNAL} from '../../src/Constants';
 import {readValues, writeValues} from '../../src/services/StoredValues';
 import {createClock} from '../../test/Clock';
+import {STORED_REASONS} from '../../src/services/history/Rows';
 import {createDatabase} from '../../test/Database';
 import {createKeyValue} from '../../test/KeyValue';
 import {createListener} from '../../test/Listener';
@@ -42,11 +43,13 @@ const post = (packageName, text) => {
 };
 
 const findRows = text =>
-  database.query(
-    `SELECT packageName, reason FROM entries JOIN texts ON slot = textSlot
+  database
+    .query(
+      `SELECT packageName, reason FROM entries JOIN texts ON slot = textSlot
       WHERE instr(content, ?)`,
-    [text],
-  );
+      [text],
+    )
+    .map(row => ({...row, reason: STORED_REASONS[row.reason]}));
 
 beforeAll(async () => {
   const listen = () => null;

@@ -1,8 +1,8 @@
 import {MAX_FIELD_LENGTH, MAX_LIST_ITEMS, MAX_LIST_LENGTH} from '../Constants';
 
 // Control characters and halves of a surrogate pair do not survive storage.
-const SUSPECT = /[\ud800-\udbff][\udc00-\udfff]|[^\t-\r -\ud7ff\ue000-\uffff]/g;
-const keepPair = units => (units.length === 2 ? units : '');
+const SUSPECT = /[^\t-\r -\ud7ff\ue000-\uffff]/;
+const isStorable = sign => sign.length === 2 || !SUSPECT.test(sign);
 
 /** The event's content within the storage limits; `isCut` if any was lost. */
 export const storableContent = event => {
@@ -13,10 +13,16 @@ export const storableContent = event => {
       return null;
     }
     isCut ||= text.length > MAX_FIELD_LENGTH;
-    return text.slice(0, MAX_FIELD_LENGTH).replace(SUSPECT, keepPair);
+    const kept = text.slice(0, MAX_FIELD_LENGTH);
+    return SUSPECT.test(kept)
+      ? Array.from(kept).filter(isStorable).join('')
+      : kept;
   };
 
   const fitList = (items, fitItem, lengthOf) => {
+    if (items.length === 0) {
+      return items;
+    }
     let room = MAX_LIST_LENGTH;
     const kept = items
       .slice(0, MAX_LIST_ITEMS)

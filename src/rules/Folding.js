@@ -1,5 +1,5 @@
 const BEYOND_ASCII = /[\u0080-\uffff]/;
-const SIGNS_BEYOND_ASCII = /[\u0080-\uffff][\udc00-\udfff]?/g;
+const RUNS_BEYOND_ASCII = /[\u0080-\uffff][\u0080-\uffff]*/g;
 const UNUSUAL = /[^ -~]/;
 const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/u;
 const SPACES = /[\s\p{Cc}\u2800]+/gu;
@@ -42,7 +42,10 @@ const asTyped = sign => {
 export const foldLetters = text =>
   BEYOND_ASCII.test(text)
     ? text
-        .replace(SIGNS_BEYOND_ASCII, asTyped)
+        .replace(
+          RUNS_BEYOND_ASCII,
+          run => TYPED.get(run) ?? Array.from(run, asTyped).join(''),
+        )
         .normalize('NFKC')
         .toLowerCase()
         .toUpperCase()

@@ -1,5 +1,5 @@
-import {REASON} from '../../Constants';
 import {foldText} from '../../rules/Folding';
+import {codeOf, STORED_REASONS} from './Rows';
 import {PAIR_COLUMNS, pairBits} from './Signatures';
 import {textColumn} from './Texts';
 
@@ -80,14 +80,14 @@ const source = (index, clauses) => {
 
 /** A filter with no search, as FROM clauses that are each one run of an index. */
 export const indexRuns = filter => {
-  const everyReason = Object.values(REASON).map(reason => ({reason}));
+  const everyReason = STORED_REASONS.map(reason => ({reason}));
   const spans = spansOf(filter) ?? (filter.packageName ? everyReason : null);
   if (!spans) {
     return [source('byTime', commonTo(filter, {}))];
   }
   return spans.map(span =>
     source(filter.packageName ? 'byApp' : 'byReason', [
-      clause('reason = ?', span.reason),
+      clause('reason = ?', codeOf(span.reason)),
       ...commonTo(filter, span),
     ]),
   );
@@ -106,7 +106,7 @@ export const searchRun = (filter, range) => {
     spans &&
       anyOf(
         spans.map(span =>
-          allOf([clause('reason = ?', span.reason), timeRange(span)]),
+          allOf([clause('reason = ?', codeOf(span.reason)), timeRange(span)]),
         ),
       ),
     clause(`instr(${textColumn('folded')}, ?)`, term),

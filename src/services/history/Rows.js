@@ -1,3 +1,4 @@
+import {REASON} from '../../Constants';
 import {textsOf} from '../../rules/Events';
 import {foldFields} from '../../rules/Folding';
 import {PAIR_COLUMNS, pairBits} from './Signatures';
@@ -5,6 +6,15 @@ import {appendTexts, textColumn} from './Texts';
 
 /** Rows a statement: within SQLite's 999 values, and brief enough to wait for. */
 export const BATCH_SIZE = 500;
+
+/** A reason is stored as its place in this list. */
+export const STORED_REASONS = [
+  REASON.BLOCKED,
+  REASON.FOCUS,
+  REASON.QUIET_HOURS,
+  REASON.KEYWORD,
+];
+export const codeOf = reason => STORED_REASONS.indexOf(reason);
 
 export const FLAG = {
   SUMMARY: 1,
@@ -42,9 +52,9 @@ export const putEntries = (items, lastSlot) => {
   const texts = [];
   const rows = items.map(({entry, content, fingerprint}, i) => {
     const slot = lastSlot + 1 + i;
-    const folded = foldFields(textsOf(entry).concat(entry.appLabel));
+    const folded = foldFields([...textsOf(entry), entry.appLabel]);
     texts.push([slot, folded, content]);
-    return [
+    const row = [
       entry.seq ?? slot,
       entry.hiddenAt,
       entry.postedAt,
@@ -52,7 +62,7 @@ export const putEntries = (items, lastSlot) => {
       entry.returnsAt,
       entry.repeatCount,
       packFlags(entry),
-      entry.reason,
+      codeOf(entry.reason),
       entry.reasonDetail,
       entry.ruleId,
       entry.packageName,
@@ -61,7 +71,9 @@ export const putEntries = (items, lastSlot) => {
       entry.groupKey,
       fingerprint,
       slot,
-    ].concat(pairBits(folded));
+    ];
+    row.push(...pairBits(folded));
+    return row;
   });
   const replaced = items
     .filter(({entry}) => entry.seq)
@@ -84,6 +96,7 @@ export const fromRow = ({flags, content, fingerprint, ...row}) => {
   return {
     id: idOf(row.seq, fingerprint),
     ...row,
+    reason: STORED_REASONS[row.reason],
     title,
     text,
     bigText,

@@ -12,7 +12,7 @@ const CREATE = [
     returnsAt INTEGER,
     repeatCount INTEGER NOT NULL,
     flags INTEGER NOT NULL,
-    reason TEXT NOT NULL,
+    reason INTEGER NOT NULL,
     reasonDetail TEXT,
     ruleId TEXT,
     packageName TEXT NOT NULL,

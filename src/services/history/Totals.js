@@ -1,7 +1,4 @@
-import {REASON} from '../../Constants';
-import {slotsFor} from './Rows';
-
-const REASONS = Object.values(REASON);
+import {codeOf, STORED_REASONS} from './Rows';
 
 // Hops from one package to the next in the index, reading no row in between.
 const EACH_APP = `WITH RECURSIVE apps (name) AS (
@@ -14,7 +11,7 @@ const APP_COUNT = `(SELECT COUNT(*) FROM entries INDEXED BY byApp
   WHERE packageName = name AND reason = ? AND hiddenAt >= ? AND hiddenAt < ?)`;
 
 export const forEveryReason = (from = 0, before = Number.MAX_SAFE_INTEGER) =>
-  REASONS.map(reason => ({reason, from, before}));
+  STORED_REASONS.map(reason => ({reason, from, before}));
 
 /** `{packageName, label, count}` for each app hidden in the spans, most first. */
 export const countByApp = async (history, spans) => {
@@ -24,7 +21,7 @@ export const countByApp = async (history, spans) => {
         (SELECT appLabel FROM entries WHERE packageName = name LIMIT 1) AS label,
         ${spans.map(() => APP_COUNT).join(' + ')} AS count
       FROM apps ORDER BY count DESC, name`,
-    spans.flatMap(({reason, from, before}) => [reason, from, before]),
+    spans.flatMap(({reason, from, before}) => [codeOf(reason), from, before]),
   );
   return rows.filter(row => row.count > 0);
 };
@@ -37,15 +34,17 @@ export const countByReason = async (history, edges) => {
       .map(
         (_, i) => `SELECT ${i} AS stretch, reason, COUNT(*) AS count
           FROM entries INDEXED BY byReason
-          WHERE reason IN (${slotsFor(REASONS)}) AND hiddenAt >= ? AND hiddenAt < ?
+          WHERE reason IN (${STORED_REASONS.map(codeOf)}) AND hiddenAt >= ? AND hiddenAt < ?
           GROUP BY reason`,
       )
       .join(' UNION ALL '),
-    starts.flatMap((from, i) => [...REASONS, from, edges[i + 1]]),
+    starts.flatMap((from, i) => [from, edges[i + 1]]),
   );
   return starts.map((_, i) =>
     Object.fromEntries(
-      rows.filter(row => row.stretch === i).map(row => [row.reason, row.count]),
+      rows
+        .filter(row => row.stretch === i)
+        .map(row => [STORED_REASONS[row.reason], row.count]),
     ),
   );
 };
