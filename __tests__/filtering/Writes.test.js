@@ -1,6 +1,7 @@
 import {DAY} from '../../src/Constants';
 import {previewKeyword} from '../../src/store/Previews';
 import {loadEntries} from '../../src/store/Queries';
+import {expireSessions} from '../../src/store/Sessions';
 import {changeSettings} from '../../src/store/Settings';
 import {SETTINGS_WRITES, WRITES} from '../../test/Faults';
 import {after, BLOCK_CHAT, post, story} from '../support/Story';
@@ -70,4 +71,12 @@ test('neither a long search nor a long purge holds up hiding', async () => {
     await phone.settle();
   }
   expect(await phone.texts()).toEqual(['New']);
+});
+
+test('a session that several screens see end is written once', async () => {
+  const phone = await story([{pause: 15}, after(DAY)]);
+  const calls = phone.recordCalls();
+  await Promise.all([expireSessions(), expireSessions()].map(phone.run));
+  expect(writesIn(calls)).toEqual(SETTINGS_WRITES);
+  expect(phone.saved().pause.active).toBe(false);
 });

@@ -67,19 +67,17 @@ export const pauseFiltering = minutes =>
 export const resumeFiltering = () =>
   thenSyncFocus(editRules(() => ({pause: NO_SESSION})));
 
-const endExpired = ({focus, pause}, now) => ({
-  ...(hasExpired(focus, now) && {focus: {...focus, active: false}}),
-  ...(hasExpired(pause, now) && {pause: {...pause, active: false}}),
-});
+// The sessions that have run out, marked as over; null if none has.
+const endExpired = ({focus, pause}, now) => {
+  const ended = Object.entries({focus, pause})
+    .filter(([, session]) => hasExpired(session, now))
+    .map(([name, session]) => [name, {...session, active: false}]);
+  return ended.length > 0 ? Object.fromEntries(ended) : null;
+};
 
 /** Marks a Focus or pause that has run out as over. No timer does this. */
 export const expireSessions =
   () =>
-  (dispatch, getState, {clock}) => {
-    const {focus, pause} = getState().saved;
-    const now = clock.now();
-    return (
-      (hasExpired(focus, now) || hasExpired(pause, now)) &&
-      dispatch(thenSyncFocus(editQuietly(endExpired)))
-    );
-  };
+  (dispatch, getState, {clock}) =>
+    endExpired(getState().saved, clock.now()) &&
+    dispatch(thenSyncFocus(editQuietly(endExpired)));
