@@ -24,7 +24,6 @@ const TOKENS = {
   onInverse: ['#ECF2EF', '#2B3230'],
   inversePrimary: ['#83D5C6', '#005047'],
   error: ['#BA1A1A', '#FFB4AB'],
-  onError: ['#FFFFFF', '#690005'],
   errorContainer: ['#FFDAD6', '#93000A'],
   onErrorContainer: ['#93000A', '#FFDAD6'],
   outline: ['#6F7976', '#899390'],

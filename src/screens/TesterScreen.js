@@ -5,9 +5,8 @@ import DecisionSteps from '../components/DecisionSteps';
 import Field from '../components/Field';
 import Page from '../components/Page';
 import Section from '../components/Section';
-import {MINUTE} from '../Constants';
 import useClock from '../hooks/useClock';
-import useNow from '../hooks/useNow';
+import useEachMinute from '../hooks/useEachMinute';
 import {rehearse} from '../rules/Decision';
 import {nextOccurrence} from '../rules/LocalTime';
 import {selectApps} from '../store/Apps';
@@ -28,7 +27,7 @@ const KINDS = [
 
 const TesterScreen = ({route}) => {
   const {utcOffset} = useClock();
-  const now = useNow(instant => instant + MINUTE - (instant % MINUTE));
+  const now = useEachMinute();
   const rules = useSelector(selectRules);
   const firstApp = useSelector(selectApps)[0];
   const [trial, setTrial] = useState({
