@@ -2,7 +2,7 @@ import React from 'react';
 import {AppRegistry} from 'react-native';
 import {name} from './app.json';
 import {device} from './src/device/Android';
-import {handleSignals} from './src/store/Signals';
+import {handleSignals} from './src/store/filtering/Signals';
 import {createStore} from './src/store/Store';
 
 const store = createStore(device);

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as disk from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqliteUrl from 'sql.js/dist/sql-wasm-browser.wasm';
-import {handleSignals} from '../src/store/Signals';
+import {handleSignals} from '../src/store/filtering/Signals';
 import {createStore} from '../src/store/Store';
 import {createDatabase} from '../test/Database';
 import {createPhone} from '../test/Phone';

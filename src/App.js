@@ -9,7 +9,7 @@ import NoticeHost from './screens/common/NoticeHost';
 import ThemeProvider from './screens/common/ThemeProvider';
 import {TimePickerContext} from './screens/common/TimeField';
 import {record} from './store/Diagnostics';
-import {watchPhone} from './store/Lifecycle';
+import {watchPhone} from './store/phone/Lifecycle';
 
 const App = ({store, TimePicker}) => {
   useEffect(() => store.dispatch(watchPhone()), [store]);

@@ -1,5 +1,5 @@
 import {HOUR, MINUTE} from '../../src/Constants';
-import {selectApps} from '../../src/store/Apps';
+import {selectApps} from '../../src/store/phone/Apps';
 import {after, BLOCK_CHAT, NIGHT, post, setMode, story} from '../support/Story';
 
 const HELLO = post('a', 'Hello');

@@ -5,7 +5,7 @@ import {
   addAppsToSchedule,
   deleteSchedule,
   setAppRules,
-} from '../../src/store/RuleEdits';
+} from '../../src/store/edits/RuleEdits';
 import {selectRules} from '../../src/store/Selectors';
 import {
   after,

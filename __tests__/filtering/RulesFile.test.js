@@ -4,7 +4,7 @@ import {
   exportRules,
   importRules,
   previewImport,
-} from '../../src/store/Transfer';
+} from '../../src/store/edits/Transfer';
 import {fail, SETTINGS_WRITES} from '../../test/Faults';
 import {after, BLOCK_CHAT, NIGHT, post, story} from '../support/Story';
 

@@ -5,8 +5,8 @@ import {
   deleteEntry,
   deleteMatching,
   undeleteEntry,
-} from '../../src/store/Erasing';
-import {countMatching} from '../../src/store/Queries';
+} from '../../src/store/history/Erasing';
+import {countMatching} from '../../src/store/history/Queries';
 import {after, BLOCK_CHAT, post, story} from '../support/Story';
 
 const fileOf = phone =>

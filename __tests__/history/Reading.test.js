@@ -2,20 +2,20 @@ import fc from 'fast-check';
 import {DAY, HOUR, REASON} from '../../src/Constants';
 import {toEntry} from '../../src/rules/Entries';
 import {foldText} from '../../src/rules/Folding';
-import {keepEntries} from '../../src/store/Hiding';
+import {keepEntries} from '../../src/store/filtering/Hiding';
 import {
   countMatching,
   countToday,
   loadAppTotals,
   loadEntries,
   loadWeek,
-} from '../../src/store/Queries';
+} from '../../src/store/history/Queries';
 import {
   countUnseen,
   dismissRecap,
   loadRecap,
   markHistorySeen,
-} from '../../src/store/Unseen';
+} from '../../src/store/history/Unseen';
 import {createEvent} from '../../test/PhoneState';
 import {
   after,

@@ -121,6 +121,6 @@ test('it does so with no screen module loaded', async () => {
     file => path.join(ROOT, file) in require.cache,
   );
 
-  expect(loaded).toContain('src/store/Signals.js');
+  expect(loaded).toContain('src/store/filtering/Signals.js');
   expect(loaded.filter(file => SCREEN_MODULE.test(file))).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
-import AppRow from '../../src/components/AppRow';
+import AppRow from '../../src/screens/apps/AppRow';
 import Label from '../../src/components/Label';
 import Surface from '../../src/components/Surface';
-import FocusDial from '../../src/screens/home/FocusDial';
+import FocusDial from '../../src/screens/focus/FocusDial';
 import FocusHeadline from '../../src/screens/home/FocusHeadline';
 import {press, settle, showApp, type} from '../support/Screens';
 import {BLOCK_CHAT, post} from '../support/Story';

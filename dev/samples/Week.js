@@ -5,10 +5,14 @@ import {
   saveKeyword,
   saveSchedule,
   setAppRules,
-} from '../../src/store/RuleEdits';
+} from '../../src/store/edits/RuleEdits';
 import {selectKeywords} from '../../src/store/Selectors';
-import {startFocus, stopFocus} from '../../src/store/Sessions';
-import {dismissRecap, loadRecap, markHistorySeen} from '../../src/store/Unseen';
+import {startFocus, stopFocus} from '../../src/store/edits/Sessions';
+import {
+  dismissRecap,
+  loadRecap,
+  markHistorySeen,
+} from '../../src/store/history/Unseen';
 import {APPS, postFrom} from './Apps';
 import {GROUP_CHAT} from './Presets';
 

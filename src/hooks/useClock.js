@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {getClock} from '../store/Phone';
+import {getClock} from '../store/phone/Phone';
 
 /** The phone's clock, as a new object whenever its time or settings change. */
 const useClock = () => {

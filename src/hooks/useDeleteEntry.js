@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {deleteEntry, undeleteEntry} from '../store/Erasing';
+import {deleteEntry, undeleteEntry} from '../store/history/Erasing';
 import useAction from './useAction';
 
 /** Deletes a history entry at once; only the snackbar's Undo still holds it. */

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {PAGE_SIZE} from '../Constants';
-import {loadEntries} from '../store/Queries';
+import {loadEntries} from '../store/history/Queries';
 import useQuery from './useQuery';
 
 const loadList = (filter, below, limit) => async dispatch => {

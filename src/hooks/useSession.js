@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {isRunning} from '../rules/Sessions';
-import {expireSessions} from '../store/Sessions';
+import {expireSessions} from '../store/edits/Sessions';
 import useNow from './useNow';
 
 /** The Focus or pause that `selectSession` picks while it runs; otherwise null. */

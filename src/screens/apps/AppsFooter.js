@@ -2,7 +2,7 @@ import React from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import Pending from '../../components/Pending';
-import {loadApps} from '../../store/Apps';
+import {loadApps} from '../../store/phone/Apps';
 
 /** Ends the list of apps: says if they are loading, failed, or none matches. */
 const AppsFooter = ({isEmpty}) => {

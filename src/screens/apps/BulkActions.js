@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
 import ChoiceDialog from '../../components/ChoiceDialog';
 import useAction from '../../hooks/useAction';
-import {setAppRules} from '../../store/RuleEdits';
+import {setAppRules} from '../../store/edits/RuleEdits';
 import shared from '../../Styles';
 import {plural} from '../../wording/Counts';
 import {MODES, optionsOf} from '../../wording/Rules';

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import AppIcon from '../../components/AppIcon';
 import Row from '../../components/Row';
-import {selectIconOf} from '../../store/Apps';
+import {selectIconOf} from '../../store/phone/Apps';
 
 const AppHeader = ({packageName, label, detail}) => {
   const icon = useSelector(state => selectIconOf(state, packageName));

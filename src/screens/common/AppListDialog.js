@@ -7,7 +7,7 @@ import DialogTitle from '../../components/DialogTitle';
 import RadioRow from '../../components/RadioRow';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
-import {searchApps, selectAppsByPackage} from '../../store/Apps';
+import {searchApps, selectAppsByPackage} from '../../store/phone/Apps';
 
 /** A searchable list of apps, each drawn as a `Choice` row. */
 const AppListDialog = ({

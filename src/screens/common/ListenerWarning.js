@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import Banner from '../../components/Banner';
 import {LISTENER} from '../../Constants';
 import useAction from '../../hooks/useAction';
-import {openAccessSettings, reconnect} from '../../store/Phone';
+import {openAccessSettings, reconnect} from '../../store/phone/Phone';
 import {selectListener} from '../../store/Selectors';
 
 const ListenerWarning = () => {

@@ -2,7 +2,7 @@ import React from 'react';
 import {useSelector} from 'react-redux';
 import NotificationLines from '../../components/NotificationLines';
 import {excerpt, highlight} from '../../rules/Highlights';
-import {selectIconOf} from '../../store/Apps';
+import {selectIconOf} from '../../store/phone/Apps';
 
 /** An event or an entry in brief, with the matches of `query` picked out. */
 const NotificationSummary = ({item, query, appQuery, ...props}) => {

@@ -4,8 +4,8 @@ import Banner from '../../components/Banner';
 import MessageDialog from '../../components/MessageDialog';
 import {STORAGE} from '../../Constants';
 import useAction from '../../hooks/useAction';
-import {openApp} from '../../store/Lifecycle';
-import {resetUnreadable} from '../../store/Loading';
+import {openApp} from '../../store/phone/Lifecycle';
+import {resetUnreadable} from '../../store/saved/Loading';
 import {selectStorage} from '../../store/Selectors';
 import {countOfEntries, listNames} from '../../wording/Counts';
 

@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import Surface from '../../components/Surface';
 import Tab from '../../components/Tab';
 import useQuery from '../../hooks/useQuery';
-import {countUnseen, selectHistorySeenAt} from '../../store/Unseen';
+import {countUnseen, selectHistorySeenAt} from '../../store/history/Unseen';
 import shared from '../../Styles';
 
 const UNSEEN = countUnseen();

@@ -5,7 +5,7 @@ import {Colors} from 'react-native-ui-lib/style';
 import {useDispatch, useSelector} from 'react-redux';
 import Surface from '../../components/Surface';
 import {THEME} from '../../Constants';
-import {applyTheme} from '../../store/Phone';
+import {applyTheme} from '../../store/phone/Phone';
 import {selectSettings} from '../../store/Selectors';
 import shared, {PaletteContext, PALETTES} from '../../Styles';
 

@@ -2,8 +2,8 @@ import React, {useState} from 'react';
 import Button from '../../components/Button';
 import MessageDialog from '../../components/MessageDialog';
 import useAction from '../../hooks/useAction';
-import {clearHistory, deleteMatching} from '../../store/Erasing';
-import {countMatching} from '../../store/Queries';
+import {clearHistory, deleteMatching} from '../../store/history/Erasing';
+import {countMatching} from '../../store/history/Queries';
 import {countOfEntries} from '../../wording/Counts';
 
 /** Deletes what the filter shows, but nothing that arrives after the count. */

@@ -1,7 +1,7 @@
 import React from 'react';
 import ChoiceDialog from '../../components/ChoiceDialog';
 import useQuery from '../../hooks/useQuery';
-import {loadAppTotals} from '../../store/Queries';
+import {loadAppTotals} from '../../store/history/Queries';
 import {countOfEntries} from '../../wording/Counts';
 import {optionsOf, REASONS} from '../../wording/Rules';
 import AppListDialog from '../common/AppListDialog';

@@ -1,7 +1,7 @@
 import React from 'react';
 import {useSelector} from 'react-redux';
-import AppCountRow from '../../components/AppCountRow';
-import {selectAppsByPackage} from '../../store/Apps';
+import AppCountRow from './AppCountRow';
+import {selectAppsByPackage} from '../../store/phone/Apps';
 
 const AppCounts = ({totals, onPress}) => {
   const apps = useSelector(selectAppsByPackage);

@@ -8,7 +8,7 @@ import Tile from '../../components/Tile';
 import useAction from '../../hooks/useAction';
 import useSession from '../../hooks/useSession';
 import {selectFocus} from '../../store/Selectors';
-import {startFocus} from '../../store/Sessions';
+import {startFocus} from '../../store/edits/Sessions';
 import shared from '../../Styles';
 
 const LENGTHS = [

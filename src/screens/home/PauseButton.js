@@ -4,7 +4,7 @@ import ChoiceDialog from '../../components/ChoiceDialog';
 import useAction from '../../hooks/useAction';
 import useSession from '../../hooks/useSession';
 import {selectPause} from '../../store/Selectors';
-import {pauseFiltering} from '../../store/Sessions';
+import {pauseFiltering} from '../../store/edits/Sessions';
 
 const LENGTHS = [
   {value: 15, label: 'For 15 minutes', icon: 'timelapse'},

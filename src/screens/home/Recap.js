@@ -12,7 +12,11 @@ import useQuery from '../../hooks/useQuery';
 import useQuietHours from '../../hooks/useQuietHours';
 import useSession from '../../hooks/useSession';
 import {selectFocus} from '../../store/Selectors';
-import {dismissRecap, loadRecap, selectRecapFrom} from '../../store/Unseen';
+import {
+  dismissRecap,
+  loadRecap,
+  selectRecapFrom,
+} from '../../store/history/Unseen';
 import {plural} from '../../wording/Counts';
 import AppCounts from './AppCounts';
 

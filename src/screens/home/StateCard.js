@@ -9,7 +9,7 @@ import useFormats from '../../hooks/useFormats';
 import useQuietHours from '../../hooks/useQuietHours';
 import useSession from '../../hooks/useSession';
 import {isSilencedBy} from '../../rules/AppRules';
-import {selectListedRules} from '../../store/Apps';
+import {selectListedRules} from '../../store/phone/Apps';
 import {
   selectFocus,
   selectIsReady,
@@ -17,7 +17,7 @@ import {
   selectPause,
   selectSettings,
 } from '../../store/Selectors';
-import {resumeFiltering, stopFocus} from '../../store/Sessions';
+import {resumeFiltering, stopFocus} from '../../store/edits/Sessions';
 import {TONES} from '../../Styles';
 import {listLabels} from '../../wording/Counts';
 import {describeFocus} from '../../wording/Status';

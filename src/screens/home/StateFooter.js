@@ -7,7 +7,7 @@ import Icon from '../../components/Icon';
 import Label from '../../components/Label';
 import useFormats from '../../hooks/useFormats';
 import useQuery from '../../hooks/useQuery';
-import {countToday} from '../../store/Queries';
+import {countToday} from '../../store/history/Queries';
 import {selectListener} from '../../store/Selectors';
 import shared from '../../Styles';
 import {formatNumber} from '../../wording/Counts';

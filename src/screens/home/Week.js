@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import Group from '../../components/Group';
 import Pending from '../../components/Pending';
-import WeekChart from '../../components/WeekChart';
+import WeekChart from './WeekChart';
 import useFormats from '../../hooks/useFormats';
 import useQuery from '../../hooks/useQuery';
-import {loadWeek} from '../../store/Queries';
+import {loadWeek} from '../../store/history/Queries';
 import AppCounts from './AppCounts';
 
 const WEEK = loadWeek();

@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {useSelector} from 'react-redux';
 import RadioGroup from '../../components/RadioGroup';
-import {selectAppsByPackage} from '../../store/Apps';
+import {selectAppsByPackage} from '../../store/phone/Apps';
 import {nameApps} from '../../wording/Rules';
 import AppsDialog from '../common/AppsDialog';
 

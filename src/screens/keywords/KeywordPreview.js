@@ -5,7 +5,7 @@ import Section from '../../components/Section';
 import Surface from '../../components/Surface';
 import useFormats from '../../hooks/useFormats';
 import useQuery from '../../hooks/useQuery';
-import {previewKeyword} from '../../store/Previews';
+import {previewKeyword} from '../../store/edits/Previews';
 import shared from '../../Styles';
 import NotificationSummary from '../common/NotificationSummary';
 

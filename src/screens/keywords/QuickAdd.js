@@ -8,7 +8,7 @@ import {ACTION, SUGGESTED_KEYWORDS} from '../../Constants';
 import useAction from '../../hooks/useAction';
 import useDraft from '../../hooks/useDraft';
 import {findDuplicate} from '../../rules/Keywords';
-import {saveKeyword} from '../../store/RuleEdits';
+import {saveKeyword} from '../../store/edits/RuleEdits';
 import {selectKeywords} from '../../store/Selectors';
 import shared from '../../Styles';
 import DiscardGuard from '../common/DiscardGuard';

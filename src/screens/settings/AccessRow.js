@@ -2,7 +2,7 @@ import React from 'react';
 import {useSelector} from 'react-redux';
 import LinkRow from '../../components/LinkRow';
 import useAction from '../../hooks/useAction';
-import {openAccessSettings} from '../../store/Phone';
+import {openAccessSettings} from '../../store/phone/Phone';
 import {selectListener} from '../../store/Selectors';
 import {ACCESS} from '../../wording/Status';
 

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Label from '../../components/Label';
 import MessageDialog from '../../components/MessageDialog';
 import useAction from '../../hooks/useAction';
-import {importRules} from '../../store/Transfer';
+import {importRules} from '../../store/edits/Transfer';
 import {countOfEntries} from '../../wording/Counts';
 import {describeChanges} from '../../wording/Import';
 

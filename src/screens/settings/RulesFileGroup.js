@@ -4,7 +4,7 @@ import Group from '../../components/Group';
 import MessageDialog from '../../components/MessageDialog';
 import Row from '../../components/Row';
 import useAction, {describeError} from '../../hooks/useAction';
-import {exportRules, previewImport} from '../../store/Transfer';
+import {exportRules, previewImport} from '../../store/edits/Transfer';
 import ImportDialog from './ImportDialog';
 
 const RulesFileGroup = () => {

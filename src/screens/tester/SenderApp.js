@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import AppIcon from '../../components/AppIcon';
 import Group from '../../components/Group';
 import LinkRow from '../../components/LinkRow';
-import {selectApps, selectIconOf} from '../../store/Apps';
+import {selectApps, selectIconOf} from '../../store/phone/Apps';
 import AppListDialog from '../common/AppListDialog';
 
 const SenderApp = ({app, onChange}) => {

@@ -1,0 +1,67 @@
+import React from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Label from '../../components/Label';
+import Page from '../../components/Page';
+import useAction from '../../hooks/useAction';
+import useFormats from '../../hooks/useFormats';
+import useSession from '../../hooks/useSession';
+import {selectFocus, selectPause, selectSettings} from '../../store/Selectors';
+import {stopFocus} from '../../store/edits/Sessions';
+import shared from '../../Styles';
+import {describeFocus} from '../../wording/Status';
+import Screen from '../common/Screen';
+import FocusDial from './FocusDial';
+import ListenerWarning from '../common/ListenerWarning';
+
+const FocusScreen = ({navigation}) => {
+  const act = useAction();
+  const formats = useFormats();
+  const settings = useSelector(selectSettings);
+  const focus = useSession(selectFocus);
+  const pause = useSession(selectPause);
+  const stop = async () => (await act(stopFocus())) && navigation.popTo('Tabs');
+
+  return (
+    <Screen title="Focus">
+      <Page>
+        <ListenerWarning />
+        {focus ? (
+          <>
+            <View style={[shared.grow, shared.centre, shared.stack]}>
+              <FocusDial focus={focus} />
+              <Label kind="headline" isFigures style={shared.centredText}>
+                {focus.endsAt
+                  ? `Ends at ${formats.time(focus.endsAt)}`
+                  : 'Running – until stopped'}
+              </Label>
+              <Label color="muted" style={[shared.centredText, shared.gutter]}>
+                {pause
+                  ? 'Filtering is paused, so Focus hides nothing until you resume on Home.'
+                  : describeFocus(settings)}
+              </Label>
+            </View>
+            <Button
+              tone="primary"
+              icon="stop"
+              label="Stop Focus"
+              onPress={stop}
+            />
+          </>
+        ) : (
+          <EmptyState
+            icon="check"
+            tone="teal"
+            title="Focus has ended"
+            text="Notifications follow your usual rules again."
+            action={{label: 'See what you missed', onPress: navigation.goBack}}
+          />
+        )}
+      </Page>
+    </Screen>
+  );
+};
+
+export default FocusScreen;

@@ -1,0 +1,43 @@
+import React, {useEffect, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import Mark from '../../components/Mark';
+import Page from '../../components/Page';
+import Screen from '../common/Screen';
+import Week from './Week';
+import FirstSteps from './FirstSteps';
+import FocusButtons from './FocusButtons';
+import PauseButton from './PauseButton';
+import Recap from './Recap';
+import StateCard from './StateCard';
+import StorageWarning from '../common/StorageWarning';
+import ListenerWarning from '../common/ListenerWarning';
+
+const HomeScreen = ({route}) => {
+  const page = useRef(null);
+  const recapOpenedAt = route.params?.recapOpenedAt;
+
+  useEffect(() => {
+    page.current.scrollTo({y: 0, animated: false});
+  }, [recapOpenedAt]);
+
+  return (
+    <Screen
+      title="Feltbell"
+      leading={<Mark size={28} style={styles.mark} />}
+      actions={<PauseButton />}>
+      <Page ref={page}>
+        <StorageWarning />
+        <ListenerWarning />
+        <StateCard />
+        <FocusButtons />
+        <Recap />
+        <FirstSteps />
+        <Week />
+      </Page>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({mark: {marginStart: 14, marginEnd: 8}});
+
+export default HomeScreen;

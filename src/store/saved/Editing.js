@@ -1,0 +1,70 @@
+import {LOG, STORAGE} from '../../Constants';
+import Refusal from '../../rules/Refusal';
+import {writeValues} from '../../services/StoredValues';
+import {record} from '../Diagnostics';
+import {loadRules} from './Loading';
+import {valuesChanged} from '../SavedSlice';
+import {selectStorage} from '../Selectors';
+
+const LOCKED = {
+  [STORAGE.UNREADABLE]:
+    'Nothing can be changed while your rules cannot be read. See Home.',
+  [STORAGE.NEWER]:
+    'Your data is from a newer Feltbell. Update the app to change it.',
+};
+
+/**
+ * Stores the values that `change(saved, now)` returns, if any, and only then
+ * shows them. Edits take turns, so each starts from the result of the last.
+ */
+export const editValues =
+  change =>
+  async (dispatch, getState, {clock, keyValue, queues}) => {
+    dispatch(loadRules());
+    try {
+      await queues.values(async () => {
+        const storage = selectStorage(getState());
+        if (storage !== STORAGE.READY) {
+          throw new Refusal(LOCKED[storage]);
+        }
+        const values = change(getState().saved, clock.now());
+        if (values) {
+          await writeValues(keyValue, values);
+          dispatch(valuesChanged(values));
+        }
+      });
+    } catch (error) {
+      if (error instanceof Refusal) {
+        throw error;
+      }
+      await dispatch(record(LOG.WRITE_FAILED));
+      throw new Refusal(
+        'Could not save, so nothing was changed. Check that the phone has free space.',
+      );
+    }
+  };
+
+/** An edit that nobody asked for, so nobody is told if it is turned down. */
+export const editQuietly = change => dispatch =>
+  dispatch(editValues(change)).catch(() => {});
+
+export const setMarks = fields =>
+  editQuietly(({marks}) => ({marks: {...marks, ...fields}}));
+
+/**
+ * An edit that can change a verdict. It marks the moment, so that catching up
+ * spares what was let through before, even if the clock has been set back.
+ */
+export const editRules =
+  change =>
+  (dispatch, getState, {clock, letThrough}) =>
+    dispatch(
+      editValues((saved, now) => ({
+        ...change(saved, now),
+        marks: {
+          ...saved.marks,
+          rulesChangedAt: Math.max(now, letThrough.latest()),
+          zone: clock.zone(),
+        },
+      })),
+    );
