@@ -1,6 +1,6 @@
 import {DAY, MAX_LOG_LINES, MAX_WAITING_ROWS} from '../../src/Constants';
-import {resetUnreadable} from '../../src/store/saved/Loading';
 import {saveKeyword, setAppRules} from '../../src/store/edits/RuleEdits';
+import {resetUnreadable} from '../../src/store/saved/Loading';
 import {fail, SETTINGS_WRITES} from '../../test/Faults';
 import {after, BLOCK_CHAT, post, setMode, story} from '../support/Story';
 

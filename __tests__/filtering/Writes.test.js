@@ -1,8 +1,8 @@
 import {DAY} from '../../src/Constants';
 import {previewKeyword} from '../../src/store/edits/Previews';
-import {loadEntries} from '../../src/store/history/Queries';
 import {expireSessions} from '../../src/store/edits/Sessions';
 import {changeSettings} from '../../src/store/edits/Settings';
+import {loadEntries} from '../../src/store/history/Queries';
 import {SETTINGS_WRITES, WRITES} from '../../test/Faults';
 import {after, BLOCK_CHAT, post, story} from '../support/Story';
 

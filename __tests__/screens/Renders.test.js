@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
-import AppRow from '../../src/screens/apps/AppRow';
 import Label from '../../src/components/Label';
 import Surface from '../../src/components/Surface';
+import AppRow from '../../src/screens/apps/AppRow';
 import FocusDial from '../../src/screens/focus/FocusDial';
 import FocusHeadline from '../../src/screens/home/FocusHeadline';
 import {press, settle, showApp, type} from '../support/Screens';

@@ -1,7 +1,7 @@
 import {countdownSeconds, isRunning} from '../../src/rules/Sessions';
+import {loadEntries} from '../../src/store/history/Queries';
 import {loadApps, selectApps} from '../../src/store/phone/Apps';
 import {loadRules} from '../../src/store/saved/Loading';
-import {loadEntries} from '../../src/store/history/Queries';
 import {selectFocus, selectSchedules} from '../../src/store/Selectors';
 
 /** Every matching entry, read page by page as History does. */

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
-import {openApp} from '../../src/store/phone/Lifecycle';
 import {handleSignals} from '../../src/store/filtering/Signals';
+import {openApp} from '../../src/store/phone/Lifecycle';
 import {createStore} from '../../src/store/Store';
 import {createDatabase} from '../../test/Database';
 import {createKeyValue} from '../../test/KeyValue';

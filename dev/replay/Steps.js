@@ -1,19 +1,19 @@
 import Refusal from '../../src/rules/Refusal';
-import {clearHistory, deleteEntry} from '../../src/store/history/Erasing';
-import {openApp} from '../../src/store/phone/Lifecycle';
-import {loadRules} from '../../src/store/saved/Loading';
 import {
   saveKeyword,
   saveSchedule,
   setAppRules,
 } from '../../src/store/edits/RuleEdits';
-import {selectSchedules} from '../../src/store/Selectors';
 import {
   pauseFiltering,
   startFocus,
   stopFocus,
 } from '../../src/store/edits/Sessions';
 import {changeSettings} from '../../src/store/edits/Settings';
+import {clearHistory, deleteEntry} from '../../src/store/history/Erasing';
+import {openApp} from '../../src/store/phone/Lifecycle';
+import {loadRules} from '../../src/store/saved/Loading';
+import {selectSchedules} from '../../src/store/Selectors';
 import {CANCELS, dieAfter, fail, WRITES} from '../../test/Faults';
 import {readHistory} from './Look';
 

@@ -1,18 +1,18 @@
 import {ACTION, EVERY_DAY, MINUTE, MODE, WEEKDAYS} from '../../src/Constants';
-import {fromLocal, toLocal} from '../../src/rules/LocalTime';
 import {findDuplicate} from '../../src/rules/Keywords';
+import {fromLocal, toLocal} from '../../src/rules/LocalTime';
 import {
   saveKeyword,
   saveSchedule,
   setAppRules,
 } from '../../src/store/edits/RuleEdits';
-import {selectKeywords} from '../../src/store/Selectors';
 import {startFocus, stopFocus} from '../../src/store/edits/Sessions';
 import {
   dismissRecap,
   loadRecap,
   markHistorySeen,
 } from '../../src/store/history/Unseen';
+import {selectKeywords} from '../../src/store/Selectors';
 import {APPS, postFrom} from './Apps';
 import {GROUP_CHAT} from './Presets';
 

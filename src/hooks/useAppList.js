@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {DEFAULT_RULE} from '../rules/AppRules';
+import {loadAppTotals} from '../store/history/Queries';
 import {
   searchApps,
   selectApps,
   selectRulesByPackage,
 } from '../store/phone/Apps';
-import {loadAppTotals} from '../store/history/Queries';
 import useQuery from './useQuery';
 
 const TOTALS = loadAppTotals();

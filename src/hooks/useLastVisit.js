@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
-import {selectIsInFront} from '../store/Selectors';
 import {markHistorySeen, selectHistorySeenAt} from '../store/history/Unseen';
+import {selectIsInFront} from '../store/Selectors';
 
 /** When History was last seen before this visit; entries since then are new. */
 const useLastVisit = isOnHistory => {

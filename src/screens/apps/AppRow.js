@@ -1,14 +1,14 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import shared, {TARGET} from '../../Styles';
-import {plural} from '../../wording/Counts';
-import {MODES, PRIORITY_BADGE} from '../../wording/Rules';
 import AppIcon from '../../components/AppIcon';
 import Badge from '../../components/Badge';
 import CheckMark from '../../components/CheckMark';
 import IconButton from '../../components/IconButton';
 import Label from '../../components/Label';
 import Touchable from '../../components/Touchable';
+import shared, {TARGET} from '../../Styles';
+import {plural} from '../../wording/Counts';
+import {MODES, PRIORITY_BADGE} from '../../wording/Rules';
 
 /** `isSelected` is undefined unless apps are being selected. */
 const AppRow = ({

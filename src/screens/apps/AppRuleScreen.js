@@ -9,15 +9,15 @@ import {MODE} from '../../Constants';
 import useAction from '../../hooks/useAction';
 import useQuery from '../../hooks/useQuery';
 import {isInMode} from '../../rules/AppRules';
+import {setAppRules} from '../../store/edits/RuleEdits';
+import {countMatching} from '../../store/history/Queries';
 import {selectAppsByPackage, selectRuleOf} from '../../store/phone/Apps';
 import {openNotificationSettings} from '../../store/phone/Phone';
-import {countMatching} from '../../store/history/Queries';
-import {setAppRules} from '../../store/edits/RuleEdits';
 import {plural} from '../../wording/Counts';
 import {MODES, optionsOf} from '../../wording/Rules';
-import FollowedSchedules from './FollowedSchedules';
 import AppHeader from '../common/AppHeader';
 import Screen from '../common/Screen';
+import FollowedSchedules from './FollowedSchedules';
 
 const MODE_OPTIONS = optionsOf(MODES);
 

@@ -1,6 +1,5 @@
 import React, {useCallback, useState} from 'react';
 import {View} from 'react-native';
-import AppRow from './AppRow';
 import Button from '../../components/Button';
 import ChipGroup from '../../components/ChipGroup';
 import ChoiceDialog from '../../components/ChoiceDialog';
@@ -14,10 +13,11 @@ import useBackButton from '../../hooks/useBackButton';
 import {isInMode} from '../../rules/AppRules';
 import {setAppRules} from '../../store/edits/RuleEdits';
 import shared from '../../Styles';
-import AppsFooter from './AppsFooter';
-import BulkActions from './BulkActions';
 import Screen from '../common/Screen';
 import {toggled} from '../common/Toggled';
+import AppRow from './AppRow';
+import AppsFooter from './AppsFooter';
+import BulkActions from './BulkActions';
 
 const FILTERS = [
   {label: 'All', test: () => true},

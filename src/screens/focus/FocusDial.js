@@ -1,10 +1,10 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import Label from '../../components/Label';
-import StitchRing, {RING_SIZE, STITCHES} from './StitchRing';
 import useCountdown from '../../hooks/useCountdown';
 import shared from '../../Styles';
 import {formatDuration} from '../../wording/Times';
+import StitchRing, {RING_SIZE, STITCHES} from './StitchRing';
 
 const FocusDial = ({focus}) => {
   const seconds = useCountdown(focus);

@@ -8,13 +8,13 @@ import Page from '../../components/Page';
 import useAction from '../../hooks/useAction';
 import useFormats from '../../hooks/useFormats';
 import useSession from '../../hooks/useSession';
-import {selectFocus, selectPause, selectSettings} from '../../store/Selectors';
 import {stopFocus} from '../../store/edits/Sessions';
+import {selectFocus, selectPause, selectSettings} from '../../store/Selectors';
 import shared from '../../Styles';
 import {describeFocus} from '../../wording/Status';
+import ListenerWarning from '../common/ListenerWarning';
 import Screen from '../common/Screen';
 import FocusDial from './FocusDial';
-import ListenerWarning from '../common/ListenerWarning';
 
 const FocusScreen = ({navigation}) => {
   const act = useAction();

@@ -1,8 +1,8 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
-import shared from '../../Styles';
 import Decoration from '../../components/Decoration';
 import Surface from '../../components/Surface';
+import shared from '../../Styles';
 
 export const STITCHES = 60;
 export const RING_SIZE = 272;

@@ -6,8 +6,8 @@ import LinkRow from '../../components/LinkRow';
 import Row from '../../components/Row';
 import {ACTION, MAX_KEYWORD_LENGTH} from '../../Constants';
 import useAction from '../../hooks/useAction';
-import {selectRuleOf} from '../../store/phone/Apps';
 import {setAppRules} from '../../store/edits/RuleEdits';
+import {selectRuleOf} from '../../store/phone/Apps';
 
 const suggestWord = ({messages, title, text}) =>
   Array.from(messages[messages.length - 1]?.sender || title || text || '')

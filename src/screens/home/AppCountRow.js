@@ -1,8 +1,8 @@
 import React from 'react';
-import {formatNumber} from '../../wording/Counts';
 import AppIcon from '../../components/AppIcon';
 import Label from '../../components/Label';
 import Row from '../../components/Row';
+import {formatNumber} from '../../wording/Counts';
 
 const AppCountRow = ({label, icon, count, onPress}) => (
   <Row

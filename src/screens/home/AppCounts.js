@@ -1,7 +1,7 @@
 import React from 'react';
 import {useSelector} from 'react-redux';
-import AppCountRow from './AppCountRow';
 import {selectAppsByPackage} from '../../store/phone/Apps';
+import AppCountRow from './AppCountRow';
 
 const AppCounts = ({totals, onPress}) => {
   const apps = useSelector(selectAppsByPackage);

@@ -7,8 +7,8 @@ import Section from '../../components/Section';
 import Tile from '../../components/Tile';
 import useAction from '../../hooks/useAction';
 import useSession from '../../hooks/useSession';
-import {selectFocus} from '../../store/Selectors';
 import {startFocus} from '../../store/edits/Sessions';
+import {selectFocus} from '../../store/Selectors';
 import shared from '../../Styles';
 
 const LENGTHS = [

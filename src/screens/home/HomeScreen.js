@@ -2,15 +2,15 @@ import React, {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import Mark from '../../components/Mark';
 import Page from '../../components/Page';
+import ListenerWarning from '../common/ListenerWarning';
 import Screen from '../common/Screen';
-import Week from './Week';
+import StorageWarning from '../common/StorageWarning';
 import FirstSteps from './FirstSteps';
 import FocusButtons from './FocusButtons';
 import PauseButton from './PauseButton';
 import Recap from './Recap';
 import StateCard from './StateCard';
-import StorageWarning from '../common/StorageWarning';
-import ListenerWarning from '../common/ListenerWarning';
+import Week from './Week';
 
 const HomeScreen = ({route}) => {
   const page = useRef(null);

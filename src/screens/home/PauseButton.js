@@ -3,8 +3,8 @@ import Button from '../../components/Button';
 import ChoiceDialog from '../../components/ChoiceDialog';
 import useAction from '../../hooks/useAction';
 import useSession from '../../hooks/useSession';
-import {selectPause} from '../../store/Selectors';
 import {pauseFiltering} from '../../store/edits/Sessions';
+import {selectPause} from '../../store/Selectors';
 
 const LENGTHS = [
   {value: 15, label: 'For 15 minutes', icon: 'timelapse'},

@@ -11,12 +11,12 @@ import useAction from '../../hooks/useAction';
 import useQuery from '../../hooks/useQuery';
 import useQuietHours from '../../hooks/useQuietHours';
 import useSession from '../../hooks/useSession';
-import {selectFocus} from '../../store/Selectors';
 import {
   dismissRecap,
   loadRecap,
   selectRecapFrom,
 } from '../../store/history/Unseen';
+import {selectFocus} from '../../store/Selectors';
 import {plural} from '../../wording/Counts';
 import AppCounts from './AppCounts';
 

@@ -9,6 +9,7 @@ import useFormats from '../../hooks/useFormats';
 import useQuietHours from '../../hooks/useQuietHours';
 import useSession from '../../hooks/useSession';
 import {isSilencedBy} from '../../rules/AppRules';
+import {resumeFiltering, stopFocus} from '../../store/edits/Sessions';
 import {selectListedRules} from '../../store/phone/Apps';
 import {
   selectFocus,
@@ -17,7 +18,6 @@ import {
   selectPause,
   selectSettings,
 } from '../../store/Selectors';
-import {resumeFiltering, stopFocus} from '../../store/edits/Sessions';
 import {TONES} from '../../Styles';
 import {listLabels} from '../../wording/Counts';
 import {describeFocus} from '../../wording/Status';

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import React from 'react';
 import Group from '../../components/Group';
 import Pending from '../../components/Pending';
-import WeekChart from './WeekChart';
 import useFormats from '../../hooks/useFormats';
 import useQuery from '../../hooks/useQuery';
 import {loadWeek} from '../../store/history/Queries';
 import AppCounts from './AppCounts';
+import WeekChart from './WeekChart';
 
 const WEEK = loadWeek();
 const SHOWN_APPS = 3;

@@ -1,10 +1,10 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
+import Label from '../../components/Label';
+import Surface from '../../components/Surface';
 import {formatNumber} from '../../wording/Counts';
 import {optionsOf, REASONS} from '../../wording/Rules';
 import {nameWeekday} from '../../wording/Times';
-import Label from '../../components/Label';
-import Surface from '../../components/Surface';
 
 const BAR_HEIGHT = 88;
 const SERIES = optionsOf(REASONS);

@@ -1,10 +1,10 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
-import shared from '../../Styles';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Surface from '../../components/Surface';
 import Toggle from '../../components/Toggle';
+import shared from '../../Styles';
 
 const KeywordRow = ({keyword, detail, onEdit, onToggle, onDelete}) => (
   <Surface style={styles.row}>

@@ -3,16 +3,16 @@ import {useSelector} from 'react-redux';
 import ChipGroup from '../../components/ChipGroup';
 import EmptyState from '../../components/EmptyState';
 import Heading from '../../components/Heading';
-import KeywordRow from './KeywordRow';
 import List from '../../components/List';
 import {ACTION} from '../../Constants';
 import useAction from '../../hooks/useAction';
-import {selectAppsByPackage} from '../../store/phone/Apps';
 import {deleteKeyword, saveKeyword} from '../../store/edits/RuleEdits';
+import {selectAppsByPackage} from '../../store/phone/Apps';
 import {selectKeywords} from '../../store/Selectors';
 import shared from '../../Styles';
 import {ACTIONS, describeKeyword, optionsOf} from '../../wording/Rules';
 import Screen from '../common/Screen';
+import KeywordRow from './KeywordRow';
 import QuickAdd from './QuickAdd';
 
 const KINDS = optionsOf(ACTIONS);

@@ -3,8 +3,8 @@ import {useSelector} from 'react-redux';
 import {MODE} from '../../Constants';
 import useAction from '../../hooks/useAction';
 import {DEFAULT_RULE, isSilencedBy} from '../../rules/AppRules';
-import {selectApps, selectRulesByPackage} from '../../store/phone/Apps';
 import {addAppsToSchedule} from '../../store/edits/RuleEdits';
+import {selectApps, selectRulesByPackage} from '../../store/phone/Apps';
 import {nameSchedule} from '../../wording/Rules';
 import AppsDialog from '../common/AppsDialog';
 

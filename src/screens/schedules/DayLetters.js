@@ -1,9 +1,9 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import shared from '../../Styles';
-import {describeDays, listDays} from '../../wording/Times';
 import Label from '../../components/Label';
 import Surface from '../../components/Surface';
+import shared from '../../Styles';
+import {describeDays, listDays} from '../../wording/Times';
 
 const DayLetters = ({days}) => (
   <View role="img" aria-label={describeDays(days)} style={styles.week}>

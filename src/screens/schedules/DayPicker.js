@@ -1,10 +1,10 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import shared, {RADIUS} from '../../Styles';
-import {listDays} from '../../wording/Times';
 import Label from '../../components/Label';
 import Surface from '../../components/Surface';
 import Touchable from '../../components/Touchable';
+import shared, {RADIUS} from '../../Styles';
+import {listDays} from '../../wording/Times';
 
 const DayPicker = ({days, onChange}) => (
   <View style={styles.week}>

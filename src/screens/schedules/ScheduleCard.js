@@ -1,15 +1,15 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import shared, {RADIUS} from '../../Styles';
-import {nameSchedule} from '../../wording/Rules';
 import Button from '../../components/Button';
-import DayLetters from './DayLetters';
 import IconButton from '../../components/IconButton';
 import Label from '../../components/Label';
 import Surface from '../../components/Surface';
 import SwipeToDelete from '../../components/SwipeToDelete';
 import Toggle from '../../components/Toggle';
 import Touchable from '../../components/Touchable';
+import shared, {RADIUS} from '../../Styles';
+import {nameSchedule} from '../../wording/Rules';
+import DayLetters from './DayLetters';
 
 const ScheduleCard = ({
   schedule,

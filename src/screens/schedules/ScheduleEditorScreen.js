@@ -1,6 +1,5 @@
 import React from 'react';
 import {View} from 'react-native';
-import DayPicker from './DayPicker';
 import ErrorText from '../../components/ErrorText';
 import Field from '../../components/Field';
 import Group from '../../components/Group';
@@ -13,6 +12,7 @@ import {saveSchedule} from '../../store/edits/RuleEdits';
 import shared from '../../Styles';
 import Editor from '../common/Editor';
 import TimeField from '../common/TimeField';
+import DayPicker from './DayPicker';
 
 const NEW_SCHEDULE = {
   name: '',

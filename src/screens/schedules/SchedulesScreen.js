@@ -5,17 +5,17 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Fab, {FAB_CLEARANCE} from '../../components/Fab';
 import List from '../../components/List';
-import ScheduleCard from './ScheduleCard';
 import useAction from '../../hooks/useAction';
 import useFormats from '../../hooks/useFormats';
 import {isSilencedBy, lacksSchedule} from '../../rules/AppRules';
-import {selectListedRules} from '../../store/phone/Apps';
 import {saveSchedule} from '../../store/edits/RuleEdits';
+import {selectListedRules} from '../../store/phone/Apps';
 import {selectSchedules} from '../../store/Selectors';
 import {listLabels} from '../../wording/Counts';
 import Screen from '../common/Screen';
 import AddAppsDialog from './AddAppsDialog';
 import DeleteScheduleDialog from './DeleteScheduleDialog';
+import ScheduleCard from './ScheduleCard';
 import StrandedApps from './StrandedApps';
 
 const SchedulesScreen = ({navigation}) => {

@@ -3,8 +3,8 @@ import ChipsRow from '../../components/ChipsRow';
 import MessageDialog from '../../components/MessageDialog';
 import useAction from '../../hooks/useAction';
 import {isShorter} from '../../rules/Retention';
-import {countExpiring} from '../../store/history/Queries';
 import {changeSettings} from '../../store/edits/Settings';
+import {countExpiring} from '../../store/history/Queries';
 import {countOfEntries} from '../../wording/Counts';
 import {optionsOf, RETENTIONS, SETTING_LABELS} from '../../wording/Rules';
 

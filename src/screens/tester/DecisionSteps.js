@@ -1,10 +1,10 @@
 import React from 'react';
 import {View} from 'react-native';
-import shared from '../../Styles';
-import {STEPS} from '../../wording/Verdicts';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Label from '../../components/Label';
+import shared from '../../Styles';
+import {STEPS} from '../../wording/Verdicts';
 
 const ORDER = Object.keys(STEPS);
 

@@ -1,7 +1,6 @@
 import React, {useState} from 'react';
 import {useSelector} from 'react-redux';
 import ChipGroup from '../../components/ChipGroup';
-import DecisionSteps from './DecisionSteps';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
 import Section from '../../components/Section';
@@ -11,10 +10,11 @@ import {rehearse} from '../../rules/Decision';
 import {nextOccurrence} from '../../rules/LocalTime';
 import {selectApps} from '../../store/phone/Apps';
 import {selectRules} from '../../store/Selectors';
-import Screen from '../common/Screen';
 import ListenerWarning from '../common/ListenerWarning';
+import Screen from '../common/Screen';
 import StorageWarning from '../common/StorageWarning';
 import ArrivalTime from './ArrivalTime';
+import DecisionSteps from './DecisionSteps';
 import Outcome from './Outcome';
 import SenderApp from './SenderApp';
 

@@ -1,9 +1,9 @@
+import {LISTENER} from '../../Constants';
 import {byPackage} from '../../rules/AppRules';
 import {decide} from '../../rules/Decision';
 import {foldText} from '../../rules/Folding';
 import {compileKeywords} from '../../rules/Keywords';
 import {NO_SESSION} from '../../rules/Sessions';
-import {LISTENER} from '../../Constants';
 import {readShade} from '../filtering/Groups';
 import {loadEntries} from '../history/Queries';
 import {selectAppRules, selectListener, selectRules} from '../Selectors';

@@ -1,7 +1,7 @@
 import {SETTINGS} from '../../rules/Schemas';
 import {validate} from '../../rules/Validation';
-import {editRules, editValues} from '../saved/Editing';
 import {purgeExpired} from '../history/Erasing';
+import {editRules, editValues} from '../saved/Editing';
 import {thenSyncFocus} from './Sessions';
 
 const DECIDING = ['filterOngoing', 'allowCallsAndAlarms'];

@@ -2,9 +2,9 @@ import {MAX_RULES_FILE_BYTES} from '../../Constants';
 import Refusal from '../../rules/Refusal';
 import {compareRules} from '../../rules/RuleChanges';
 import {readRulesFile, writeRulesFile} from '../../rules/RulesFile';
-import {editRules} from '../saved/Editing';
 import {purgeExpired} from '../history/Erasing';
 import {countExpiring} from '../history/Queries';
+import {editRules} from '../saved/Editing';
 import {selectIsReady} from '../Selectors';
 import {thenSyncFocus} from './Sessions';
 

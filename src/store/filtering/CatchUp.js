@@ -1,10 +1,10 @@
 import {PASS} from '../../Constants';
 import {verdictOnArrival} from '../../rules/CatchUp';
 import {BATCH_SIZE} from '../../services/history/Rows';
+import {selectMarks, selectRules} from '../Selectors';
 import {filterEvents} from './Filtering';
 import {cameWithHiddenChild, readShade} from './Groups';
 import {noteApps, noteLetThrough, noteZone} from './Notes';
-import {selectMarks, selectRules} from '../Selectors';
 
 const catchUpOn =
   events =>

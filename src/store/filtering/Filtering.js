@@ -1,9 +1,9 @@
 import {decide, returnTime} from '../../rules/Decision';
 import {toEntry} from '../../rules/Entries';
+import {selectRules} from '../Selectors';
 import {filterSummaries} from './Groups';
 import {keepEntries, removeSaved} from './Hiding';
 import {noteApps, noteLetThrough, noteZone} from './Notes';
-import {selectRules} from '../Selectors';
 
 // One batch is judged by one set of rules, at one instant.
 const createJudge = (rules, {now: readTime, utcOffset}) => {

@@ -1,16 +1,16 @@
 import {LOG, SIGNAL} from '../../Constants';
 import {readEvent} from '../../rules/Events';
 import {BATCH_SIZE} from '../../services/history/Rows';
-import {catchUp} from './CatchUp';
-import {checkListener} from '../phone/Connection';
 import {attempt, record} from '../Diagnostics';
-import {purgeExpired} from '../history/Erasing';
-import {filterEvents} from './Filtering';
-import {loadRules} from '../saved/Loading';
-import {forgetApp} from './Notes';
-import {selectHistoryRevision, selectIsReady} from '../Selectors';
 import {expireSessions, syncFocus, toggleFocus} from '../edits/Sessions';
+import {purgeExpired} from '../history/Erasing';
+import {checkListener} from '../phone/Connection';
+import {loadRules} from '../saved/Loading';
+import {selectHistoryRevision, selectIsReady} from '../Selectors';
 import {appUninstalled, historyEdited} from '../StatusSlice';
+import {catchUp} from './CatchUp';
+import {filterEvents} from './Filtering';
+import {forgetApp} from './Notes';
 
 const RESPONSES = {
   [SIGNAL.CONNECTED]: ({at}) => [

@@ -1,10 +1,10 @@
+import {expireSessions, thenSyncFocus} from '../edits/Sessions';
+import {keepEntries} from '../filtering/Hiding';
+import {purgeExpired} from '../history/Erasing';
+import {loadRules} from '../saved/Loading';
+import {clockChanged, statusChanged} from '../StatusSlice';
 import {loadApps} from './Apps';
 import {checkListener} from './Connection';
-import {purgeExpired} from '../history/Erasing';
-import {keepEntries} from '../filtering/Hiding';
-import {loadRules} from '../saved/Loading';
-import {expireSessions, thenSyncFocus} from '../edits/Sessions';
-import {clockChanged, statusChanged} from '../StatusSlice';
 
 /** Brings everything up to date as the app comes to the front. */
 export const openApp = () => async dispatch => {

@@ -2,9 +2,9 @@ import {LOG, STORAGE} from '../../Constants';
 import Refusal from '../../rules/Refusal';
 import {writeValues} from '../../services/StoredValues';
 import {record} from '../Diagnostics';
-import {loadRules} from './Loading';
 import {valuesChanged} from '../SavedSlice';
 import {selectStorage} from '../Selectors';
+import {loadRules} from './Loading';
 
 const LOCKED = {
   [STORAGE.UNREADABLE]:
