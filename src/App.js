@@ -8,7 +8,7 @@ import Navigation from './Navigation';
 import NoticeHost from './screens/common/NoticeHost';
 import ThemeProvider from './screens/common/ThemeProvider';
 import {TimePickerContext} from './screens/common/TimeField';
-import {record} from './store/Diagnostics';
+import {logEvent} from './store/Diagnostics';
 import {watchPhone} from './store/phone/Lifecycle';
 
 const App = ({store, TimePicker}) => {
@@ -20,7 +20,7 @@ const App = ({store, TimePicker}) => {
         <SafeAreaProvider>
           <ThemeProvider>
             <RenderGuard
-              onError={() => store.dispatch(record(LOG.SCREEN_FAILED))}>
+              onError={() => store.dispatch(logEvent(LOG.SCREEN_FAILED))}>
               <TimePickerContext value={TimePicker}>
                 <NoticeHost>
                   <Navigation />

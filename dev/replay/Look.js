@@ -1,7 +1,7 @@
 import {countdownSeconds, isRunning} from '../../src/rules/Sessions';
 import {loadEntries} from '../../src/store/history/Queries';
 import {loadApps, selectApps} from '../../src/store/phone/Apps';
-import {loadRules} from '../../src/store/saved/Loading';
+import {awaitValues} from '../../src/store/saved/Loading';
 import {selectFocus, selectSchedules} from '../../src/store/Selectors';
 
 /** Every matching entry, read page by page as History does. */
@@ -24,7 +24,7 @@ const describeFocus = (focus, now) => {
 
 /** What the shade and the screens would show. */
 export const look = async (phone, {search}) => {
-  await phone.run(loadRules());
+  await phone.run(awaitValues());
   await phone.run(loadApps());
   const state = phone.getStore().getState();
   return {

@@ -12,7 +12,7 @@ import {
 import {changeSettings} from '../../src/store/edits/Settings';
 import {clearHistory, deleteEntry} from '../../src/store/history/Erasing';
 import {openApp} from '../../src/store/phone/Lifecycle';
-import {loadRules} from '../../src/store/saved/Loading';
+import {awaitValues} from '../../src/store/saved/Loading';
 import {selectSchedules} from '../../src/store/Selectors';
 import {CANCELS, dieAfter, fail, WRITES} from '../../test/Faults';
 import {readHistory} from './Look';
@@ -33,7 +33,7 @@ const PHONE_WORDS = {
 };
 
 const findScheduleId = async (phone, name) => {
-  await phone.run(loadRules());
+  await phone.run(awaitValues());
   return selectSchedules(phone.getStore().getState()).find(
     schedule => schedule.name === name?.trim(),
   )?.id;

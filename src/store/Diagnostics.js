@@ -4,7 +4,7 @@ import {valuesChanged} from './SavedSlice';
 import {selectIsReady, selectLog} from './Selectors';
 
 /** Logs one of LOG. A line that cannot be stored goes in with the next one. */
-export const record =
+export const logEvent =
   (type, count = 1, at) =>
   (dispatch, getState, {clock, keyValue, queues}) =>
     queues.values(async () => {
@@ -24,7 +24,7 @@ export const attempt = (type, thunk) => async dispatch => {
   try {
     return await dispatch(thunk);
   } catch {
-    await dispatch(record(type));
+    await dispatch(logEvent(type));
     return undefined;
   }
 };

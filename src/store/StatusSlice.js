@@ -18,11 +18,33 @@ const slice = createSlice({
     clockRevision: 0,
   },
   reducers: {
-    statusChanged: (state, {payload}) => Object.assign(state, payload),
+    storageChecked: (state, {payload: {storage, unreadable}}) => {
+      Object.assign(state, {storage, unreadable});
+    },
+    listenerChecked: (state, {payload}) => {
+      state.listener = payload;
+      state.isPastGate ||= payload !== LISTENER.NO_ACCESS;
+    },
+    gateSkipped: state => {
+      state.isPastGate = true;
+    },
+    appEntered: state => {
+      state.isInFront = true;
+    },
+    appLeft: state => {
+      state.isInFront = false;
+    },
+    appsListed: (state, {payload}) => {
+      state.hasAppsFailed = !payload;
+      state.installedApps = payload ?? state.installedApps;
+    },
     appUninstalled: (state, {payload}) => {
       state.installedApps &&= state.installedApps.filter(
         app => app.packageName !== payload,
       );
+    },
+    backlogCounted: (state, {payload}) => {
+      state.waitingRows = payload;
     },
     historyGrew: state => {
       state.historyRevision += 1;
@@ -38,8 +60,14 @@ const slice = createSlice({
 });
 
 export const {
-  statusChanged,
+  storageChecked,
+  listenerChecked,
+  gateSkipped,
+  appEntered,
+  appLeft,
+  appsListed,
   appUninstalled,
+  backlogCounted,
   historyGrew,
   historyEdited,
   clockChanged,

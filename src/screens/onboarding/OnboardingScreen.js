@@ -13,7 +13,7 @@ import Surface from '../../components/Surface';
 import useAction from '../../hooks/useAction';
 import {openAccessSettings, openAppInfo} from '../../store/phone/Phone';
 import {selectIsReady, selectSettings} from '../../store/Selectors';
-import {statusChanged} from '../../store/StatusSlice';
+import {gateSkipped} from '../../store/StatusSlice';
 import shared from '../../Styles';
 import Screen from '../common/Screen';
 
@@ -86,7 +86,7 @@ const OnboardingScreen = () => {
           {hasData && (
             <Button
               label="Continue without access"
-              onPress={() => dispatch(statusChanged({isPastGate: true}))}
+              onPress={() => dispatch(gateSkipped())}
             />
           )}
         </View>

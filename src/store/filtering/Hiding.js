@@ -1,6 +1,6 @@
 import {LOG} from '../../Constants';
-import {record} from '../Diagnostics';
-import {historyGrew, statusChanged} from '../StatusSlice';
+import {logEvent} from '../Diagnostics';
+import {backlogCounted, historyGrew} from '../StatusSlice';
 
 /** Saves entries, after any that were waiting. Resolves to those safe to remove. */
 export const keepEntries =
@@ -12,16 +12,18 @@ export const keepEntries =
     const {kept, isSaved} = await backlog.save(entries);
     dispatch(historyGrew());
     if (backlog.size() !== getState().status.waitingRows) {
-      dispatch(statusChanged({waitingRows: backlog.size()}));
+      dispatch(backlogCounted(backlog.size()));
     }
     if (!isSaved) {
       const isFull = kept.length < entries.length;
       await dispatch(
-        record(isFull ? LOG.QUEUE_FULL : LOG.SAVE_FAILED, entries.length),
+        logEvent(isFull ? LOG.QUEUE_FULL : LOG.SAVE_FAILED, entries.length),
       );
     }
     return kept;
   };
+
+export const saveBacklog = () => keepEntries([]);
 
 const takeFromShade = (
   {listener, clock},
@@ -47,7 +49,7 @@ export const removeFromShade =
     );
     const stayed = newest.filter((entry, i) => !hasGone[i]);
     if (stayed.length > 0) {
-      await dispatch(record(LOG.CANCEL_FAILED, stayed.length));
+      await dispatch(logEvent(LOG.CANCEL_FAILED, stayed.length));
     }
     return stayed;
   };

@@ -1,11 +1,11 @@
 import {LOG, SIGNAL} from '../../Constants';
 import {readEvent} from '../../rules/Events';
 import {BATCH_SIZE} from '../../services/history/Rows';
-import {attempt, record} from '../Diagnostics';
+import {attempt, logEvent} from '../Diagnostics';
 import {expireSessions, syncFocus, toggleFocus} from '../edits/Sessions';
 import {purgeExpired} from '../history/Erasing';
 import {checkListener} from '../phone/Connection';
-import {loadRules} from '../saved/Loading';
+import {awaitValues} from '../saved/Loading';
 import {selectHistoryRevision, selectIsReady} from '../Selectors';
 import {appUninstalled, historyEdited} from '../StatusSlice';
 import {catchUp} from './CatchUp';
@@ -16,11 +16,11 @@ const RESPONSES = {
   [SIGNAL.CONNECTED]: ({at}) => [
     syncFocus(),
     checkListener(),
-    record(LOG.CONNECTED, 1, at),
+    logEvent(LOG.CONNECTED, 1, at),
   ],
   [SIGNAL.DISCONNECTED]: ({at}) => [
     checkListener(),
-    record(LOG.DISCONNECTED, 1, at),
+    logEvent(LOG.DISCONNECTED, 1, at),
   ],
   [SIGNAL.BOOTED]: () => [syncFocus()],
   [SIGNAL.ALARM]: () => [syncFocus()],
@@ -31,19 +31,19 @@ const RESPONSES = {
   ],
   [SIGNAL.DATABASE_SET_ASIDE]: ({at}) => [
     historyEdited(),
-    record(LOG.DATABASE_SET_ASIDE, 1, at),
+    logEvent(LOG.DATABASE_SET_ASIDE, 1, at),
   ],
 };
 
 const handleBatch = signals => async (dispatch, getState) => {
-  await dispatch(loadRules());
+  await dispatch(awaitValues());
   const posts = signals.filter(signal => signal.type === SIGNAL.POSTED);
   const events = posts.map(post => readEvent(post.event)).filter(Boolean);
   if (selectIsReady(getState())) {
     await dispatch(attempt(LOG.BAD_EVENT, filterEvents(events)));
   }
   if (events.length < posts.length) {
-    await dispatch(record(LOG.BAD_EVENT, posts.length - events.length));
+    await dispatch(logEvent(LOG.BAD_EVENT, posts.length - events.length));
   }
   await dispatch(expireSessions());
   for (const action of signals.flatMap(

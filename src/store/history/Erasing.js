@@ -8,16 +8,16 @@ import {
 import {restoreEntry} from '../../services/history/Saving';
 import {reclaimSpace} from '../../services/history/Texts';
 import {attempt} from '../Diagnostics';
-import {keepEntries} from '../filtering/Hiding';
+import {saveBacklog} from '../filtering/Hiding';
 import {selectIsReady, selectSettings} from '../Selectors';
-import {historyEdited, statusChanged} from '../StatusSlice';
+import {backlogCounted, historyEdited} from '../StatusSlice';
 
 // Waiting rows go in first, so that none can bring deleted text back. Screens
 // query again even after a failure, since part of the work may have been done.
 const editHistory =
   work =>
   async (dispatch, getState, {history}) => {
-    await dispatch(keepEntries([]));
+    await dispatch(saveBacklog());
     await work(history).finally(() => dispatch(historyEdited()));
   };
 
@@ -35,7 +35,7 @@ export const clearHistory =
   lastSeq =>
   async (dispatch, getState, {backlog, history}) => {
     await backlog.clear();
-    dispatch(statusChanged({waitingRows: 0}));
+    dispatch(backlogCounted(0));
     await dispatch(deleteMatching({lastSeq}));
     await dispatch(attempt(LOG.CLEANUP_FAILED, () => compact(history)));
   };

@@ -4,7 +4,7 @@ import {byPackage, DEFAULT_RULE} from '../../rules/AppRules';
 import {foldFields, foldText} from '../../rules/Folding';
 import {attempt} from '../Diagnostics';
 import {selectAppRules, selectSeenApps} from '../Selectors';
-import {statusChanged} from '../StatusSlice';
+import {appsListed} from '../StatusSlice';
 
 export const loadApps =
   () =>
@@ -12,12 +12,7 @@ export const loadApps =
     const installedApps = await dispatch(
       attempt(LOG.DEVICE_FAILED, () => listener.getLaunchableApps()),
     );
-    dispatch(
-      statusChanged({
-        hasAppsFailed: !installedApps,
-        ...(installedApps && {installedApps}),
-      }),
-    );
+    dispatch(appsListed(installedApps));
   };
 
 /** The launchable apps and every other that has posted, by name. */

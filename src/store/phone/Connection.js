@@ -2,7 +2,7 @@ import {LISTENER, LOG} from '../../Constants';
 import {attempt} from '../Diagnostics';
 import {editQuietly} from '../saved/Editing';
 import {selectSettings} from '../Selectors';
-import {statusChanged} from '../StatusSlice';
+import {listenerChecked} from '../StatusSlice';
 
 const askAndroid = async (dispatch, getState, {listener}) => {
   if (!(await listener.isAccessGranted())) {
@@ -18,7 +18,7 @@ export const checkListener = () => async (dispatch, getState) => {
   const answer = await dispatch(attempt(LOG.DEVICE_FAILED, askAndroid));
   const listener = answer ?? LISTENER.DISCONNECTED;
   const hasAccess = listener !== LISTENER.NO_ACCESS;
-  dispatch(statusChanged({listener, ...(hasAccess && {isPastGate: true})}));
+  dispatch(listenerChecked(listener));
   if (hasAccess && !selectSettings(getState()).onboardingDone) {
     await dispatch(
       editQuietly(({settings}) => ({

@@ -1,22 +1,22 @@
 import {expireSessions, thenSyncFocus} from '../edits/Sessions';
-import {keepEntries} from '../filtering/Hiding';
+import {saveBacklog} from '../filtering/Hiding';
 import {purgeExpired} from '../history/Erasing';
-import {loadRules} from '../saved/Loading';
-import {clockChanged, statusChanged} from '../StatusSlice';
+import {awaitValues} from '../saved/Loading';
+import {appEntered, appLeft, clockChanged} from '../StatusSlice';
 import {loadApps} from './Apps';
 import {checkListener} from './Connection';
 
 /** Brings everything up to date as the app comes to the front. */
 export const openApp = () => async dispatch => {
-  dispatch(statusChanged({isInFront: true}));
+  dispatch(appEntered());
   dispatch(clockChanged());
-  await dispatch(loadRules());
+  await dispatch(awaitValues());
   await dispatch(checkListener());
   await Promise.all(
     [
       loadApps(),
       thenSyncFocus(expireSessions()),
-      keepEntries([]),
+      saveBacklog(),
       purgeExpired(),
     ].map(dispatch),
   );
@@ -28,7 +28,7 @@ export const watchPhone =
   (dispatch, getState, {system}) => {
     const stops = [
       system.onForegroundChange(isInFront =>
-        dispatch(isInFront ? openApp() : statusChanged({isInFront})),
+        dispatch(isInFront ? openApp() : appLeft()),
       ),
       system.onClockChange(() => dispatch(clockChanged())),
     ];

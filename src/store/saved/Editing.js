@@ -1,10 +1,10 @@
 import {LOG, STORAGE} from '../../Constants';
 import Refusal from '../../rules/Refusal';
 import {writeValues} from '../../services/StoredValues';
-import {record} from '../Diagnostics';
+import {logEvent} from '../Diagnostics';
 import {valuesChanged} from '../SavedSlice';
 import {selectStorage} from '../Selectors';
-import {loadRules} from './Loading';
+import {awaitValues} from './Loading';
 
 const LOCKED = {
   [STORAGE.UNREADABLE]:
@@ -20,7 +20,7 @@ const LOCKED = {
 export const editValues =
   change =>
   async (dispatch, getState, {clock, keyValue, queues}) => {
-    dispatch(loadRules());
+    dispatch(awaitValues());
     try {
       await queues.values(async () => {
         const storage = selectStorage(getState());
@@ -37,7 +37,7 @@ export const editValues =
       if (error instanceof Refusal) {
         throw error;
       }
-      await dispatch(record(LOG.WRITE_FAILED));
+      await dispatch(logEvent(LOG.WRITE_FAILED));
       throw new Refusal(
         'Could not save, so nothing was changed. Check that the phone has free space.',
       );

@@ -4,10 +4,10 @@ import {
   readValues,
   writeValues,
 } from '../../services/StoredValues';
-import {record} from '../Diagnostics';
+import {logEvent} from '../Diagnostics';
 import {valuesChanged} from '../SavedSlice';
 import {selectIsReady, selectMarks, selectStorage} from '../Selectors';
-import {statusChanged} from '../StatusSlice';
+import {storageChecked} from '../StatusSlice';
 
 const read = async ({keyValue, history}) => {
   try {
@@ -26,8 +26,8 @@ const read = async ({keyValue, history}) => {
   }
 };
 
-/** Reads the stored values unless they are loaded, and waits for pending edits. */
-export const loadRules = () => async (dispatch, getState, services) => {
+/** Resolves once the stored values are loaded and no edit is pending. */
+export const awaitValues = () => async (dispatch, getState, services) => {
   const hasJustFailed = await services.queues.values(async () => {
     if (selectIsReady(getState())) {
       return false;
@@ -37,11 +37,11 @@ export const loadRules = () => async (dispatch, getState, services) => {
     if (status.storage !== before) {
       dispatch(valuesChanged(values));
     }
-    dispatch(statusChanged(status));
+    dispatch(storageChecked(status));
     return status.storage !== before && status.storage !== STORAGE.READY;
   });
   if (hasJustFailed) {
-    await dispatch(record(LOG.READ_FAILED));
+    await dispatch(logEvent(LOG.READ_FAILED));
   }
 };
 
@@ -49,7 +49,7 @@ export const loadRules = () => async (dispatch, getState, services) => {
 export const resetUnreadable =
   () =>
   async (dispatch, getState, {clock, keyValue}) => {
-    await dispatch(loadRules());
+    await dispatch(awaitValues());
     // The lost setting may have kept history for good, so nothing may expire.
     const settings = {...FRESH_VALUES.settings, retention: RETENTION.MANUAL};
     const fresh = {...FRESH_VALUES, settings};
@@ -59,6 +59,6 @@ export const resetUnreadable =
         ...Object.fromEntries(unreadable.map(name => [name, fresh[name]])),
         marks: {...selectMarks(getState()), rulesChangedAt: clock.now()},
       });
-      await dispatch(loadRules());
+      await dispatch(awaitValues());
     }
   };
