@@ -36,6 +36,7 @@ export const startBrowserPhone = async () => {
       setMany: entries => AsyncStorage.setMany(entries),
     },
     timeSource: Date.now,
+    onError: console.error,
   });
 
   // A phone's database has its own thread. Here it lets the page draw now and then.

@@ -8,19 +8,23 @@ import Navigation from './Navigation';
 import NoticeHost from './screens/common/NoticeHost';
 import ThemeProvider from './screens/common/ThemeProvider';
 import {TimePickerContext} from './screens/common/TimeField';
-import {logEvent} from './store/Diagnostics';
+import {logEvent, reportUnexpected} from './store/Diagnostics';
 import {watchPhone} from './store/phone/Lifecycle';
 
 const App = ({store, TimePicker}) => {
   useEffect(() => store.dispatch(watchPhone()), [store]);
+
+  const noteCrash = error => {
+    store.dispatch(reportUnexpected(error));
+    store.dispatch(logEvent(LOG.SCREEN_FAILED));
+  };
 
   return (
     <Provider store={store}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <ThemeProvider>
-            <RenderGuard
-              onError={() => store.dispatch(logEvent(LOG.SCREEN_FAILED))}>
+            <RenderGuard onError={noteCrash}>
               <TimePickerContext value={TimePicker}>
                 <NoticeHost>
                   <Navigation />

@@ -19,4 +19,6 @@ export const dieAfter = ({faults}, calls) => {
 };
 
 /** What a call that was made to fail throws. */
-export class StagedFailure extends Error {}
+export class StagedFailure extends Error {
+  code = 'StagedFailure';
+}

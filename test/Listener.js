@@ -1,4 +1,5 @@
 import {OPENED} from '../src/Constants';
+import {StagedFailure} from './Faults';
 
 const REMEMBERED_CONVERSATIONS = 500;
 
@@ -45,7 +46,7 @@ export const createListener = ({state, clock, queue, connect}) => {
     call =>
     (...args) => {
       if (!state.isConnected) {
-        throw new Error('The listener is not connected');
+        throw new StagedFailure('The listener is not connected');
       }
       return call(...args);
     };

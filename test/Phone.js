@@ -11,7 +11,7 @@ import {createSystem} from './System';
 /**
  * Plays Android around the app, which it knows only as `createStore` and the
  * headless task's thunk, `handleSignals`. Its clock stands still unless
- * `timeSource` moves.
+ * `timeSource` moves. With no `onError`, `settle` throws what the app reports.
  */
 export const createPhone = ({
   app: {createStore, handleSignals},
@@ -20,7 +20,9 @@ export const createPhone = ({
   keyValue = createKeyValue(),
   files = createFiles(state),
   timeSource = () => 0,
+  onError,
 }) => {
+  const reported = [];
   const faults = {failing: new Set(), before: null, diesAfter: null};
   const watchers = new Set();
   const clock = createClock(state, timeSource, faults);
@@ -62,6 +64,7 @@ export const createPhone = ({
     const {expose, listen, queue} = process;
     store = createStore({
       clock,
+      errors: {report: onError ?? (error => reported.push(error))},
       listener: expose(
         'listener',
         createListener({state, clock, queue, connect}),
@@ -129,6 +132,9 @@ export const createPhone = ({
     settle: async () => {
       while (process.tasks.size > 0) {
         await Promise.all([...process.tasks.keys()]);
+      }
+      if (reported.length > 0) {
+        throw reported.splice(0)[0];
       }
     },
     tick,

@@ -25,6 +25,7 @@ const STAND_INS = {
   keyValue: createKeyValue,
   clock: createClock,
   files: createFiles,
+  errors: () => ({report: null}),
   database: async () => createDatabase(await initSqlJs()),
 };
 const ONLY_FOR_TESTS = ['exportFile', 'close'];

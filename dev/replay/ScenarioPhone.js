@@ -18,11 +18,17 @@ const APPS = ['Chat', 'Shop', 'Mail', 'Bank', 'Player', 'Clock'].map(label => ({
  * The phone that a scenario starts on: access granted and the app open. It is a
  * fresh install unless stored `values` or a `databaseFile` are given.
  */
-export const startPhone = async ({values, databaseFile, ...state} = {}) => {
+export const startPhone = async ({
+  values,
+  databaseFile,
+  onError,
+  ...state
+} = {}) => {
   const phone = createPhone({
     app: {createStore, handleSignals},
     database: createDatabase(await initSqlJs(), databaseFile),
     keyValue: createKeyValue(values),
+    onError,
     state: createPhoneState({
       clockShift: START,
       apps: APPS,

@@ -10,8 +10,8 @@ export default class RenderGuard extends React.Component {
 
   static getDerivedStateFromError = () => ({hasFailed: true});
 
-  componentDidCatch() {
-    this.props.onError();
+  componentDidCatch(error) {
+    this.props.onError(error);
   }
 
   recover = () => this.setState({hasFailed: false});

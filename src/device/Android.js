@@ -1,5 +1,6 @@
 import {clock} from './Clock';
 import {database} from './Database';
+import {errors} from './Errors';
 import {files} from './Files';
 import {keyValue} from './KeyValue';
 import {listener} from './Listener';
@@ -15,4 +16,5 @@ export const device = {
   clock,
   files,
   system,
+  errors,
 };

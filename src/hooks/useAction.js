@@ -1,6 +1,7 @@
 import {createContext, useCallback, useContext} from 'react';
 import {useDispatch} from 'react-redux';
 import Refusal from '../rules/Refusal';
+import {reportUnexpected} from '../store/Diagnostics';
 
 /** Holds the function that shows `{text, undo}` in the snackbar. */
 export const NoticeContext = createContext(null);
@@ -28,6 +29,7 @@ const useAction = () => {
         }
         return true;
       } catch (error) {
+        dispatch(reportUnexpected(error));
         if (onInvalid && error.fields) {
           onInvalid(error.fields);
         } else {

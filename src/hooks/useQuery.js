@@ -1,5 +1,6 @@
 import {useEffect, useReducer, useState} from 'react';
 import {useStore} from 'react-redux';
+import {reportUnexpected} from '../store/Diagnostics';
 import {selectHistoryRevision} from '../store/Selectors';
 import useIsVisible from './useIsVisible';
 
@@ -29,7 +30,10 @@ const useQuery = (query, refreshKey) => {
       isBusy = true;
       const answer = await store.dispatch(query).then(
         data => ({data}),
-        () => ({hasFailed: true}),
+        error => {
+          store.dispatch(reportUnexpected(error));
+          return {hasFailed: true};
+        },
       );
       isBusy = false;
       answered = revision;

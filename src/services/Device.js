@@ -1,6 +1,7 @@
 /**
  * What the app needs from a phone. An entry point hands one Device to
- * `createStore`. Instants are epoch milliseconds.
+ * `createStore`. Instants are epoch milliseconds. A call that the phone turns
+ * down rejects with an error whose `code` names Android's exception.
  *
  * @typedef {object} Device
  * @property {Listener} listener
@@ -10,6 +11,7 @@
  * @property {Clock} clock
  * @property {Files} files
  * @property {System} system
+ * @property {Errors} errors
  */
 
 /**
@@ -129,6 +131,12 @@
  * @property {() => Promise<void>} openAppInfo Feltbell's own App info screen.
  * @property {() => Promise<void>} openBatterySettings
  * @property {(text: string) => Promise<void>} copyText
+ */
+
+/**
+ * @typedef {object} Errors
+ * @property {(error: Error) => void} report
+ *   Takes an error that only a fault in the code explains.
  */
 
 /**

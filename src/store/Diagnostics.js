@@ -1,7 +1,18 @@
+import Refusal from '../rules/Refusal';
+import {isDeviceFailure} from '../services/Failures';
 import {addLogLine} from '../services/Log';
 import {writeValues} from '../services/StoredValues';
 import {valuesChanged} from './SavedSlice';
 import {selectIsReady, selectLog} from './Selectors';
+
+/** Passes on an error that is neither a refusal nor the phone's doing. */
+export const reportUnexpected =
+  error =>
+  (dispatch, getState, {errors}) => {
+    if (!(error instanceof Refusal) && !isDeviceFailure(error)) {
+      errors.report(error);
+    }
+  };
 
 /** Logs one of LOG. A line that cannot be stored goes in with the next one. */
 export const logEvent =
@@ -15,7 +26,9 @@ export const logEvent =
       });
       dispatch(valuesChanged({log}));
       if (selectIsReady(getState())) {
-        await writeValues(keyValue, {log}).catch(() => {});
+        await writeValues(keyValue, {log}).catch(error =>
+          dispatch(reportUnexpected(error)),
+        );
       }
     });
 
@@ -23,7 +36,8 @@ export const logEvent =
 export const attempt = (type, thunk) => async dispatch => {
   try {
     return await dispatch(thunk);
-  } catch {
+  } catch (error) {
+    dispatch(reportUnexpected(error));
     await dispatch(logEvent(type));
     return undefined;
   }

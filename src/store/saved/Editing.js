@@ -1,7 +1,8 @@
 import {LOG, STORAGE} from '../../Constants';
 import Refusal from '../../rules/Refusal';
+import {isDeviceFailure} from '../../services/Failures';
 import {writeValues} from '../../services/StoredValues';
-import {logEvent} from '../Diagnostics';
+import {logEvent, reportUnexpected} from '../Diagnostics';
 import {valuesChanged} from '../SavedSlice';
 import {selectStorage} from '../Selectors';
 import {awaitValues} from './Loading';
@@ -34,7 +35,7 @@ export const editValues =
         }
       });
     } catch (error) {
-      if (error instanceof Refusal) {
+      if (!isDeviceFailure(error)) {
         throw error;
       }
       await dispatch(logEvent(LOG.WRITE_FAILED));
@@ -46,7 +47,9 @@ export const editValues =
 
 /** An edit that nobody asked for, so nobody is told if it is turned down. */
 export const editQuietly = change => dispatch =>
-  dispatch(editValues(change)).catch(() => {});
+  dispatch(editValues(change)).catch(error =>
+    dispatch(reportUnexpected(error)),
+  );
 
 export const setMarks = fields =>
   editQuietly(({marks}) => ({marks: {...marks, ...fields}}));
