@@ -119,7 +119,9 @@ test.each([
   ],
   [
     'keywords[1].text is wrong',
-    edited(file => file.keywords.push({id: 'x', text: 'СКИДКА'})),
+    edited(file =>
+      file.keywords.push({id: 'x', text: 'СКИДКА', packages: ['app.chat']}),
+    ),
   ],
 ])('a refusal says %j', async (message, toText) => {
   await expect(pick(source, toText())).rejects.toThrow(message);

@@ -63,6 +63,17 @@ describe('matching', () => {
     );
   });
 
+  test('a word for chosen apps takes the place of the same word for all', () => {
+    const everywhere = {text: 'offer'};
+    const only = packageName => ({text: 'OFFER', packages: [packageName]});
+    expect(find([everywhere, only('app.chat')], 'Offer')).toEqual(['OFFER']);
+    expect(find([everywhere, only('app.mail')], 'Offer')).toEqual(['offer']);
+  });
+
+  test('a stored word that folds to nothing matches nothing', () => {
+    expect(find([{text: '\u064e'}], 'Hello')).toEqual([]);
+  });
+
   test('skips keywords that are off, or for other apps', () => {
     const keywords = [
       {text: 'a', enabled: false},
@@ -85,7 +96,7 @@ describe('validation', () => {
     [{text: '\u200b\u2060\u0001'}, 'Enter a word'],
     [{text: 'x'.repeat(51)}, '50 characters'],
     [{text: 'STRASSE'}, '“Straße” is already'],
-    [{text: 'Offer'}, 'the same apps'],
+    [{text: '\u064e'}, 'Enter a word'],
     [{text: 'Offer', packages: ['b', 'c']}, 'the same apps'],
     [{text: 'x', packages: []}, 'at least one app'],
   ])('refuses %j', (draft, message) => {
@@ -94,11 +105,26 @@ describe('validation', () => {
 
   test.each([
     [{text: '  sale '}, 'sale'],
+    [{text: 'Offer'}, 'Offer'],
+    [{text: 'Strasse', packages: ['a']}, 'Strasse'],
     [{text: '🔥'.repeat(50)}, '🔥'.repeat(50)],
     [{text: 'offer', packages: ['c']}, 'offer'],
     [{id: '2', text: 'OFFER'}, 'OFFER'],
   ])('accepts %j', (draft, stored) => {
     expect(check(draft)().text).toBe(stored);
+  });
+
+  test('stored twins can be switched off, but gain no third', () => {
+    const twins = [
+      {id: '1', text: '50'},
+      {id: '2', text: '۵۰'},
+    ];
+    expect(validateKeyword({...twins[1], enabled: false}, twins).enabled).toBe(
+      false,
+    );
+    expect(() => validateKeyword({id: '3', text: '٥٠'}, twins)).toThrow(
+      'already',
+    );
   });
 
   test.each([

@@ -3,7 +3,7 @@ import {foldFragment, foldText} from './Folding';
 import {indexOfTerm} from './Keywords';
 
 // A character with all that normalising may join to it.
-const CLUSTER = /[^][\p{M}\p{Cf}\u1160-\u11ff\uff9e\uff9f]*/gu;
+const CLUSTER = /(?:เเ|[^])[\p{M}\p{Cf}\u1160-\u11ff\uff9e\uff9f]*/gu;
 const LEAD_IN = 16;
 
 // Folds the text, noting for each folded unit which span it came from.

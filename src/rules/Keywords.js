@@ -1,5 +1,5 @@
-import {foldFields, foldLetters, foldText} from './Folding';
-import {buildSieve, sift} from './WordSieve';
+import {ACTION} from '../Constants';
+import {foldFields, foldText} from './Folding';
 
 const WORD = /[\p{L}\p{N}\p{M}]/u;
 const UNSPACED =
@@ -29,47 +29,49 @@ export const indexOfTerm = (text, {folded, wholeWord}, from) => {
   return index;
 };
 
-const longestWord = ({folded}) =>
-  folded.split(' ').sort((a, b) => b.length - a.length)[0];
-
 /** Folds the enabled keywords once, for any number of `findKeywords` calls. */
-export const compileKeywords = keywords => {
-  const list = keywords
-    .filter(keyword => keyword.enabled)
-    .map(keyword => ({...keyword, folded: foldText(keyword.text)}));
-  return {list, sieve: buildSieve(list.map(longestWord))};
+export const compileKeywords = keywords =>
+  keywords
+    .map(keyword => ({...keyword, folded: foldText(keyword.text)}))
+    .filter(keyword => keyword.enabled && keyword.folded);
+
+export const allows = keyword => keyword.action === ACTION.ALLOW;
+
+export const coversApp = ({packages}, packageName) =>
+  !packages || packages.includes(packageName);
+
+/**
+ * The keywords that cover this app and stand in one of the texts, in order. A
+ * word for chosen apps takes the place of the same word for all apps.
+ */
+export const findKeywords = (keywords, texts, packageName) => {
+  const folded = keywords.length > 0 ? foldFields(texts) : '';
+  const found = keywords.filter(
+    keyword =>
+      coversApp(keyword, packageName) && indexOfTerm(folded, keyword, 0) !== -1,
+  );
+  return found.filter(
+    keyword =>
+      keyword.packages ||
+      !found.some(other => other.packages && other.folded === keyword.folded),
+  );
 };
 
-/** The keywords that cover this app and stand in one of the texts, in order. */
-export const findKeywords = ({list, sieve}, texts, packageName) => {
-  const candidates =
-    list.length > 0 ? sift(sieve, foldLetters(texts.join('\n'))) : list;
-  if (candidates.length === 0) {
-    return candidates;
-  }
-  const folded = foldFields(texts);
-  return Array.from(new Set(candidates))
-    .sort((a, b) => a - b)
-    .map(index => list[index])
-    .filter(
-      keyword =>
-        (!keyword.packages || keyword.packages.includes(packageName)) &&
-        indexOfTerm(folded, keyword, 0) !== -1,
-    );
-};
+const shareScope = (one, other) =>
+  one.packages && other.packages
+    ? one.packages.some(name => other.packages.includes(name))
+    : !one.packages && !other.packages;
 
-const shareApps = (one, other) =>
-  !one.packages ||
-  !other.packages ||
-  one.packages.some(name => other.packages.includes(name));
+/** The least that makes two words alike, which no change of folding alters. */
+export const spellingOf = text => text.toLowerCase();
 
-/** Another keyword with the same word for any of the same apps. */
-export const findDuplicate = (keyword, keywords) => {
-  const folded = foldText(keyword.text);
+/** Another keyword with the same word, of which neither is the narrower. */
+export const findDuplicate = (keyword, keywords, wordOf = foldText) => {
+  const word = wordOf(keyword.text);
   return keywords.find(
     other =>
       other.id !== keyword.id &&
-      foldText(other.text) === folded &&
-      shareApps(keyword, other),
+      shareScope(keyword, other) &&
+      wordOf(other.text) === word,
   );
 };

@@ -1,7 +1,6 @@
 import {literal, safeParse} from 'valibot';
 import {MAX_RULES_FILE_BYTES} from '../Constants';
-import {foldText} from './Folding';
-import {findDuplicate} from './Keywords';
+import {findDuplicate, spellingOf} from './Keywords';
 import Refusal from './Refusal';
 import {
   APP_RULE,
@@ -76,9 +75,9 @@ const checkScheduleLinks = ({appRules, schedules}) => {
 const checkDuplicateWords = ({keywords}) => {
   const byWord = new Map();
   keywords.forEach((keyword, index) => {
-    const word = foldText(keyword.text);
+    const word = spellingOf(keyword.text);
     const earlier = byWord.get(word) ?? [];
-    if (findDuplicate(keyword, earlier)) {
+    if (findDuplicate(keyword, earlier, spellingOf)) {
       refuseField(
         ['keywords', index, 'text'],
         'An earlier keyword has the same word for the same apps.',

@@ -9,7 +9,6 @@ import {
   RETENTION,
   THEME,
 } from '../Constants';
-import {foldText} from './Folding';
 
 // The shape of each rule, for the forms, the rules file and storage alike.
 
@@ -76,12 +75,12 @@ export const SCHEDULE = record({
   createdAt: instant,
 });
 
+export const NO_WORD = 'Enter a word or phrase.';
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}]/u;
+
 export const KEYWORD = record({
   id: name,
-  text: v.pipe(
-    shortText(MAX_KEYWORD_LENGTH),
-    v.check(value => foldText(value) !== '', 'Enter a word or phrase.'),
-  ),
+  text: v.pipe(shortText(MAX_KEYWORD_LENGTH), v.regex(VISIBLE, NO_WORD)),
   action: v.optional(oneOf(ACTION), ACTION.HIDE),
   wholeWord: v.optional(flag, false),
   packages: v.nullish(

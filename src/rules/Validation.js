@@ -1,8 +1,8 @@
 import {safeParse} from 'valibot';
-import {ACTION} from '../Constants';
-import {findDuplicate} from './Keywords';
+import {foldText} from './Folding';
+import {allows, findDuplicate, spellingOf} from './Keywords';
 import Refusal from './Refusal';
-import {KEYWORD} from './Schemas';
+import {KEYWORD, NO_WORD} from './Schemas';
 
 /** The value with its defaults filled in. Throws a Refusal if it is invalid. */
 export const validate = (schema, value) => {
@@ -14,16 +14,27 @@ export const validate = (schema, value) => {
   return output;
 };
 
-export const validateKeyword = (draft, keywords) => {
+const refuseWord = text => {
+  throw new Refusal(text, {text});
+};
+
+/** Twins that are already stored can still be edited; no new one can be made. */
+export const validateKeyword = (draft, keywords, wordOf) => {
   const keyword = validate(KEYWORD, draft);
-  const twin = findDuplicate(keyword, keywords);
+  if (!foldText(keyword.text)) {
+    refuseWord(NO_WORD);
+  }
+  const stored = keywords.find(other => other.id === keyword.id);
+  const others = keywords.filter(
+    other => !stored || !findDuplicate(stored, [other]),
+  );
+  const twin =
+    findDuplicate(keyword, others, wordOf) ??
+    findDuplicate(keyword, keywords, spellingOf);
   if (twin) {
-    const kind =
-      twin.action === ACTION.ALLOW ? 'an always-allow word' : 'a keyword';
-    const where =
-      keyword.packages || twin.packages ? ' for some of the same apps' : '';
-    const text = `“${twin.text}” is already ${kind}${where}.`;
-    throw new Refusal(text, {text});
+    const kind = allows(twin) ? 'an always-allow word' : 'a keyword';
+    const where = twin.packages ? ' for some of the same apps' : '';
+    refuseWord(`“${twin.text}” is already ${kind}${where}.`);
   }
   return keyword;
 };
