@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import {foldText} from '../../src/rules/Folding';
-import {excerpt, highlight} from '../../src/rules/Highlights';
+import {
+  excerpt,
+  highlight,
+  keywordMatcher,
+  searchMatcher,
+} from '../../src/rules/Highlights';
 
 const anyText = fc.string({unit: 'grapheme'});
 const hits = parts => parts.filter(part => part.isHit).map(part => part.text);
@@ -41,9 +46,9 @@ describe('folding', () => {
     ['half-price', 'half\u2011price'],
   ])('%j is typed for %j', (typed, shown) => {
     expect(foldText(shown)).toBe(foldText(typed));
-    expect(hits(highlight(`(${shown.trim()})`, {text: typed}))).toEqual([
-      shown.trim(),
-    ]);
+    expect(
+      hits(highlight(`(${shown.trim()})`, keywordMatcher({text: typed}))),
+    ).toEqual([shown.trim()]);
   });
 
   test.each([
@@ -74,7 +79,7 @@ describe('highlights', () => {
       fc.property(anyText, anyText, anyText, (before, term, rest) => {
         const text = before + term + rest;
         expect(
-          highlight(text, {text: term})
+          highlight(text, keywordMatcher({text: term}))
             .map(part => part.text)
             .join(''),
         ).toBe(text);
@@ -84,8 +89,19 @@ describe('highlights', () => {
 
   test('a whole word is marked only where it stands alone', () => {
     expect(
-      hits(highlight('Jerusalem SALE, sale', {text: 'sale', wholeWord: true})),
+      hits(
+        highlight(
+          'Jerusalem SALE, sale',
+          keywordMatcher({text: 'sale', wholeWord: true}),
+        ),
+      ),
     ).toEqual(['SALE', 'sale']);
+  });
+
+  test('a search marks each of its words, with their accents', () => {
+    expect(
+      hits(highlight('José at the café', searchMatcher('cafe jose'))),
+    ).toEqual(['José', 'café']);
   });
 
   test('the excerpt is the matching line, from just before the match', () => {
@@ -98,7 +114,9 @@ describe('highlights', () => {
       excerpt(entry, query)
         .map(part => part.text)
         .join('');
-    expect(line({text: 'invoice'})).toBe('…and then your invoice at last');
-    expect(line({text: ''})).toBe('Two new');
+    expect(line(searchMatcher('invoice'))).toBe(
+      '…and then your invoice at last',
+    );
+    expect(line(searchMatcher(''))).toBe('Two new');
   });
 });

@@ -1,4 +1,4 @@
-import {MODE} from '../Constants';
+import {DELIVER, MODE, PART_MODE} from '../Constants';
 import {follows} from './Schedules';
 
 /** The rule of an app that has none. */
@@ -6,7 +6,12 @@ export const DEFAULT_RULE = {
   mode: MODE.ALLOW,
   isPriority: false,
   scheduleIds: null,
+  deliver: DELIVER.NOW,
 };
+
+/** Whether a rule says more than having none would. */
+export const isCustom = rule =>
+  Object.entries(DEFAULT_RULE).some(([field, value]) => rule[field] !== value);
 
 export const byPackage = apps =>
   new Map(apps.map(app => [app.packageName, app]));
@@ -17,10 +22,9 @@ export const isInMode = (rule, mode) => !rule.isPriority && rule.mode === mode;
 export const isSilencedBy = (rule, schedule) =>
   isInMode(rule, MODE.QUIET_ONLY) && follows(rule, schedule);
 
-/** Whether the app is quiet-only, yet no schedule that is on ever silences it. */
-export const lacksSchedule = (rule, schedules) =>
-  isInMode(rule, MODE.QUIET_ONLY) &&
-  !schedules.some(schedule => schedule.enabled && follows(rule, schedule));
+/** The rule as one of PART_MODE. */
+export const choiceOf = rule =>
+  rule.isPriority ? PART_MODE.PRIORITY : rule.mode;
 
 /** An app that followed only this schedule is left with none, never with all. */
 export const withoutSchedule = (rule, id) =>
@@ -35,4 +39,17 @@ export const withSchedule = ({mode, scheduleIds}, id) => {
     mode: MODE.QUIET_ONLY,
     scheduleIds: followed && [...new Set([...followed, id])],
   };
+};
+
+/** The least change that frees the app from this schedule. With none left, it is allowed. */
+export const leavingSchedule = (rule, id, schedules) => {
+  const scheduleIds = schedules
+    .filter(schedule => schedule.id !== id && follows(rule, schedule))
+    .map(schedule => schedule.id);
+  if (rule.mode !== MODE.QUIET_ONLY) {
+    return {};
+  }
+  return scheduleIds.length > 0
+    ? {scheduleIds}
+    : {mode: MODE.ALLOW, scheduleIds: null};
 };

@@ -7,22 +7,41 @@ const unexpired = session => ({
   active: session.active || session.endsAt !== null,
 });
 
-/**
- * The verdict that a notification found in the shade would have had on arrival.
- * That is knowable only if it came under today's rules, and for Quiet Hours in
- * today's time zone. Otherwise this is null: it may have been let through.
- */
-export const verdictOnArrival = (event, rules, marks, utcOffset) => {
-  const {postedAt} = event;
-  if (marks.rulesChangedAt === null || postedAt <= marks.rulesChangedAt) {
-    return null;
-  }
+// Quiet Hours are knowable only in today's time zone.
+const verdictAt = (piece, now, {rules, marks, utcOffset}) => {
   const sessions = {
     focus: unexpired(rules.focus),
     pause: unexpired(rules.pause),
   };
-  const verdict = decide(event, {...rules, ...sessions}, postedAt, utcOffset);
-  return verdict.step === REASON.QUIET_HOURS && postedAt <= marks.zoneChangedAt
+  const verdict = decide(piece, {...rules, ...sessions}, {now, utcOffset});
+  const isQuiet = verdict.cause.kind === REASON.QUIET_HOURS;
+  return now < marks.rulesChangedAt || (isQuiet && now <= marks.zoneChangedAt)
     ? null
     : verdict;
 };
+
+/**
+ * The verdict that a post found in the shade would have had on arrival. That is
+ * knowable only if it came under today's rules and clock. Otherwise this is
+ * null: it may have been let through.
+ */
+export const verdictOnArrival = (piece, past) => {
+  const {postedAt} = piece;
+  const {rulesChangedAt, futurePosts} = past.marks;
+  const isKnowable =
+    rulesChangedAt !== null &&
+    postedAt > rulesChangedAt &&
+    postedAt <= past.now &&
+    !futurePosts.includes(postedAt);
+  return isKnowable ? verdictAt(piece, postedAt, past) : null;
+};
+
+const cameAt = ({postedAt, messages}) =>
+  Math.min(postedAt, messages[0]?.sentAt ?? postedAt);
+
+/** Whether the post, and each message not yet saved, would have been hidden as it came. */
+export const wasMissed = (news, past) =>
+  news.pieces.every(piece => verdictOnArrival(piece, past)?.isHidden) &&
+  news
+    .unsavedPieces()
+    .every(piece => verdictAt(piece, cameAt(piece), past)?.isHidden);

@@ -33,6 +33,9 @@ export const storableContent = event => {
   };
 
   return {
+    appLabel: fit(event.appLabel),
+    conversationTitle: fit(event.conversationTitle),
+    channelName: fit(event.channelName),
     title: fit(event.title),
     text: fit(event.text),
     bigText: fit(event.bigText),
@@ -41,7 +44,11 @@ export const storableContent = event => {
     // A chat's newest messages come last, and they are the ones to keep.
     messages: fitList(
       event.messages.slice().reverse(),
-      ({sender, text}) => ({sender: fit(sender), text: fit(text)}),
+      ({sender, text, sentAt}) => ({
+        sender: fit(sender),
+        text: fit(text),
+        sentAt,
+      }),
       ({sender, text}) => (sender?.length ?? 0) + (text?.length ?? 0),
     ).reverse(),
     isCut,

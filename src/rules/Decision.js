@@ -1,16 +1,10 @@
-import {
-  ACTION,
-  MODE,
-  OWN_PACKAGE,
-  PASS,
-  PERSISTENT_SNOOZE,
-  REASON,
-} from '../Constants';
-import {byPackage, DEFAULT_RULE} from './AppRules';
-import {readEvent, textsOf} from './Events';
-import {compileKeywords, findKeywords} from './Keywords';
+import {MODE, OWN_PACKAGE, PART_MODE, PASS, REASON} from '../Constants';
+import {byPackage, DEFAULT_RULE, isSilencedBy} from './AppRules';
+import {hasText, isPersistent, textsOf} from './Events';
+import {allows, compileKeywords, findKeywords} from './Keywords';
 import {toLocal} from './LocalTime';
-import {covers, follows, stretchOf} from './Schedules';
+import {findDecidingPart} from './Parts';
+import {covers} from './Schedules';
 import {isRunning} from './Sessions';
 
 /** Prepares the stored rules for `decide`. */
@@ -20,37 +14,59 @@ export const compileRules = saved => ({
   keywords: compileKeywords(saved.keywords),
 });
 
-const leave = (step, keyword) => ({isHidden: false, step, keyword});
-const hide = (step, keyword, schedule) => ({
-  isHidden: true,
-  step,
-  keyword,
-  schedule,
-});
+const verdict =
+  isHidden =>
+  (kind, id = null, label = null) => ({
+    isHidden,
+    cause: {kind, id, label: label || null},
+  });
+export const leave = verdict(false);
+export const hide = verdict(true);
 
-const isUrgent = ({category, isFullScreen}) =>
-  isFullScreen || category === 'call' || category === 'alarm';
-const allows = keyword => keyword.action === ACTION.ALLOW;
-const allowsChosenApps = keyword => allows(keyword) && keyword.packages;
+const isUrgent = ({category, isFullScreen, isInsistent, overridesDnd}) =>
+  category === 'call' ||
+  category === 'alarm' ||
+  isFullScreen ||
+  isInsistent ||
+  overridesDnd;
 
-const findSchedule = (rule, schedules, local) => {
-  const covering = schedules.filter(
-    schedule => covers(schedule, local) && follows(rule, schedule),
+/** The rule of an event's app, under the mode of its `part` if one has a choice. */
+export const ruleFor = (event, {appRules, parts}) => {
+  const rule = appRules.get(event.packageName) ?? DEFAULT_RULE;
+  const part = parts.length > 0 && findDecidingPart(parts, event);
+  return part ? {...rule, mode: part.mode, part} : rule;
+};
+
+/** The schedules that silence an event while they run. */
+export const schedulesFor = (event, rule, schedules) =>
+  schedules.filter(
+    schedule =>
+      isSilencedBy(rule, schedule) ||
+      (schedule.allWorkApps && event.profile !== null && !rule.part),
   );
-  return covering.find(schedule => schedule.bringBack) ?? covering[0];
+
+/** The one of them that is running; of several, one that brings back. */
+export const findRunning = (schedules, {now, utcOffset}) => {
+  const running = schedules.filter(schedule =>
+    covers(schedule, toLocal(now, utcOffset)),
+  );
+  return running.find(schedule => schedule.bringBack) ?? running[0];
 };
 
 /**
- * The verdict on a notification: `{isHidden, step}`, with the `keyword` or
- * `schedule` behind it. `step` is one of REASON if hidden, else one of PASS.
+ * The decision order, short of its last step, which `judge` adds. The verdict is
+ * `{isHidden, cause: {kind, id, label}}`. `kind` is one of REASON if hidden, or
+ * else of PASS. `id` is the keyword's or the schedule's, or the kind of part.
  */
-export const decide = (event, rules, now, utcOffset) => {
+export const decide = (event, rules, moment) => {
   const {packageName} = event;
-  const rule = rules.appRules.get(packageName) ?? DEFAULT_RULE;
+  const {settings} = rules;
+  const rule = ruleFor(event, rules);
+  const {part} = rule;
   if (packageName === OWN_PACKAGE) {
     return leave(PASS.OWN);
   }
-  if (event.isOngoing && !rules.settings.filterOngoing) {
+  if (isPersistent(event) && !settings.filterOngoing) {
     return leave(PASS.PERSISTENT);
   }
   if (rule.isPriority) {
@@ -59,54 +75,47 @@ export const decide = (event, rules, now, utcOffset) => {
   if (event.isRedacted) {
     return leave(PASS.WITHHELD);
   }
-  if (isRunning(rules.pause, now)) {
+  if (packageName.includes('cellbroadcast')) {
+    return leave(PASS.EMERGENCY);
+  }
+  if (isRunning(rules.pause, moment.now)) {
     return leave(PASS.PAUSED);
   }
-  const found = findKeywords(rules.keywords, textsOf(event), packageName);
-  const hasWords = found.length > 0;
-  const appWord = hasWords && found.find(allowsChosenApps);
+  if (rule.mode === PART_MODE.PRIORITY) {
+    return leave(PASS.PRIORITY_PART, part.kind, part.label);
+  }
+  const words = findKeywords(rules.keywords, textsOf(event), packageName);
+  const appWord = words.find(word => allows(word) && word.packages);
   if (appWord) {
-    return leave(PASS.APP_WORD, appWord);
+    return leave(PASS.APP_WORD, appWord.id, appWord.text);
   }
   if (rule.mode === MODE.BLOCK) {
-    return hide(REASON.BLOCKED);
+    return hide(REASON.BLOCKED, part?.kind, part?.label);
   }
-  if (rules.settings.allowCallsAndAlarms && isUrgent(event)) {
+  if (settings.allowCallsAndAlarms && isUrgent(event)) {
     return leave(PASS.URGENT);
   }
-  const globalWord = hasWords && found.find(allows);
-  if (globalWord) {
-    return leave(PASS.GLOBAL_WORD, globalWord);
+  if (settings.allowReminders && event.category === 'reminder') {
+    return leave(PASS.REMINDER);
   }
-  if (isRunning(rules.focus, now)) {
+  if (!event.isGroupSummary && !hasText(event)) {
+    return leave(PASS.NO_TEXT);
+  }
+  const globalWord = words.find(allows);
+  if (globalWord) {
+    return leave(PASS.GLOBAL_WORD, globalWord.id, globalWord.text);
+  }
+  if (isRunning(rules.focus, moment.now)) {
     return hide(REASON.FOCUS);
   }
-  const schedule =
-    rule.mode === MODE.QUIET_ONLY &&
-    findSchedule(rule, rules.schedules, toLocal(now, utcOffset));
+  const schedule = findRunning(
+    schedulesFor(event, rule, rules.schedules),
+    moment,
+  );
   if (schedule) {
-    return hide(REASON.QUIET_HOURS, undefined, schedule);
+    return hide(REASON.QUIET_HOURS, schedule.id, schedule.name);
   }
-  return hasWords ? hide(REASON.KEYWORD, found[0]) : leave(PASS.NO_RULE);
-};
-
-/**
- * When a hidden notification is to be posted again, or null to cancel it.
- * Android ignores a cancel of a persistent one, so that is snoozed.
- */
-export const returnTime = (event, {schedule}, now, utcOffset) => {
-  if (schedule?.bringBack) {
-    return stretchOf(schedule, now, utcOffset).endsAt;
-  }
-  return event.isOngoing ? now + PERSISTENT_SNOOZE : null;
-};
-
-/** The verdict on a made-up notification at its `postedAt`, with `returnsAt`. */
-export const rehearse = (fields, rules, utcOffset) => {
-  const event = readEvent({key: 'rehearsal', ...fields});
-  const verdict = decide(event, rules, event.postedAt, utcOffset);
-  const returnsAt = verdict.isHidden
-    ? returnTime(event, verdict, event.postedAt, utcOffset)
-    : null;
-  return {...verdict, returnsAt};
+  return words.length > 0
+    ? hide(REASON.KEYWORD, words[0].id, words[0].text)
+    : leave(PASS.NO_RULE);
 };

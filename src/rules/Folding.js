@@ -2,6 +2,7 @@ const BEYOND_ASCII = /[\u0080-\uffff]/;
 const RUNS_BEYOND_ASCII = /[\u0080-\uffff][\u0080-\uffff]*/g;
 const UNUSUAL = /[^ -~]/;
 const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/u;
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}]/u;
 const SPACES = /[\s\p{Cc}\u2800]+/gu;
 const DOTTED_I = /I\u0307+/g;
 const DIGIT = /\p{Nd}/u;
@@ -98,3 +99,5 @@ export const foldText = text => foldFragment(text).trim();
 /** One line a field, so that no folded term can match across two. */
 export const foldFields = fields =>
   fields.filter(Boolean).map(foldText).join('\n');
+
+export const isVisible = text => text !== null && VISIBLE.test(text);

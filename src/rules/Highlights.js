@@ -1,20 +1,34 @@
-import {messageLine} from './Events';
+import {isChat, messageLine} from './Events';
 import {foldFragment, foldText} from './Folding';
-import {indexOfTerm} from './Keywords';
+import {compileKeywords, indexOfTerm} from './Keywords';
+import {nameChat} from './Parts';
+import {searchTerms, stripAccents} from './Search';
 
-// A character with all that normalising may join to it.
+// A character with all that folding may join to it.
 const CLUSTER = /(?:เเ|[^])[\p{M}\p{Cf}\u1160-\u11ff\uff9e\uff9f]*/gu;
 const LEAD_IN = 16;
 
+// A matcher has the `terms` to pick out, and what to `finish` a folded text with.
+
+export const searchMatcher = search => ({
+  terms: searchTerms(search).map(folded => ({folded})),
+  finish: stripAccents,
+});
+
+export const keywordMatcher = keyword => ({
+  terms: compileKeywords([{...keyword, enabled: true}]),
+  finish: folded => folded,
+});
+
 // Folds the text, noting for each folded unit which span it came from.
-const foldWithSources = text => {
+const foldWithSources = (text, finish) => {
   const sources = [];
   let folded = '';
   let end = 0;
   let isAfterSpace = true;
   (text.match(CLUSTER) ?? []).forEach(cluster => {
     const source = {start: end, end: (end += cluster.length)};
-    const whole = foldFragment(cluster);
+    const whole = finish(foldFragment(cluster));
     const part = isAfterSpace ? whole.trimStart() : whole;
     isAfterSpace = part ? part.endsWith(' ') : isAfterSpace;
     folded += part;
@@ -25,51 +39,76 @@ const foldWithSources = text => {
   return {folded, sources};
 };
 
-/**
- * Splits a text into `{text, isHit}` parts by where a search or a keyword,
- * `{text, wholeWord}`, matches it.
- */
-export const highlight = (text, query) => {
-  const term = {...query, folded: foldText(query?.text ?? '')};
-  if (!term.folded || !foldText(text).includes(term.folded)) {
-    return [{text, isHit: false}];
+const findSpans = (text, {terms, finish}) => {
+  const whole = terms.length > 0 ? finish(foldText(text)) : '';
+  if (!terms.some(term => whole.includes(term.folded))) {
+    return [];
   }
-  const {folded, sources} = foldWithSources(text);
-  const parts = [];
-  let done = 0;
-  let index = indexOfTerm(folded, term, 0);
-  while (index !== -1) {
-    const next = index + term.folded.length;
-    const start = Math.max(done, sources[index].start);
-    parts.push({text: text.slice(done, start), isHit: false});
-    done = sources[next - 1].end;
-    parts.push({text: text.slice(start, done), isHit: true});
-    index = indexOfTerm(folded, term, next);
-  }
-  parts.push({text: text.slice(done), isHit: false});
-  return parts.filter(part => part.text);
+  const {folded, sources} = foldWithSources(text, finish);
+  const spans = [];
+  terms.forEach(term => {
+    let index = indexOfTerm(folded, term, 0);
+    while (index !== -1) {
+      const next = index + term.folded.length;
+      spans.push({start: sources[index].start, end: sources[next - 1].end});
+      index = indexOfTerm(folded, term, next);
+    }
+  });
+  return spans.sort((a, b) => a.start - b.start);
 };
 
-const hasHit = parts => parts.some(part => part.isHit);
+/** Splits a text into `{text, isHit}` parts by where the matcher, if any, matches it. */
+export const highlight = (text, matcher) => {
+  const parts = [];
+  let done = 0;
+  const takeUpTo = (end, isHit) => {
+    if (end > done) {
+      parts.push({text: text.slice(done, end), isHit});
+      done = end;
+    }
+  };
+  (matcher ? findSpans(text, matcher) : []).forEach(({start, end}) => {
+    takeUpTo(start, false);
+    takeUpTo(end, true);
+  });
+  takeUpTo(text.length, false);
+  return parts;
+};
 
-const startNearHit = ([first, ...rest]) => {
+export const hasHit = parts => parts.some(part => part.isHit);
+
+/** The parts from just before their first hit. */
+export const startNearHit = ([first, ...rest], length = LEAD_IN) => {
   const letters = Array.from(first.text);
-  if (first.isHit || letters.length <= LEAD_IN) {
+  if (first.isHit || letters.length <= length) {
     return [first, ...rest];
   }
   const leadIn = letters
-    .slice(-LEAD_IN)
+    .slice(-length)
     .join('')
     .replace(/^\S*\s/, '');
   return [{text: `…${leadIn}`, isHit: false}, ...rest];
 };
 
 /** The one line that stands for an entry in a list: the matching one, if any. */
-export const excerpt = ({text, bigText, subText, lines, messages}, query) => {
-  const chat = messages.map(messageLine).reverse();
-  const candidates = [text, bigText, ...chat, ...lines, subText]
+export const excerpt = (item, matcher) => {
+  const {text, bigText, subText, lines, messages, earlierTexts = []} = item;
+  const name = isChat(item) ? nameChat(item) : null;
+  const chat = messages
+    .map(message =>
+      message.sender === name ? message.text : messageLine(message),
+    )
+    .reverse();
+  const candidates = [
+    ...chat,
+    text,
+    bigText,
+    ...lines,
+    subText,
+    ...earlierTexts,
+  ]
     .filter(Boolean)
-    .map(line => highlight(line.replace(/\s+/g, ' '), query));
+    .map(line => highlight(line.replace(/\s+/g, ' '), matcher));
   const matching = candidates.find(hasHit);
   return matching ? startNearHit(matching) : (candidates[0] ?? []);
 };

@@ -1,5 +1,6 @@
 import {ACTION} from '../Constants';
 import {foldFields, foldText} from './Folding';
+import {uniqueBy} from './Lists';
 
 const WORD = /[\p{L}\p{N}\p{M}]/u;
 const UNSPACED =
@@ -75,3 +76,26 @@ export const findDuplicate = (keyword, keywords, wordOf = foldText) => {
       wordOf(other.text) === word,
   );
 };
+
+/** A draft with its defaults. An always-allow word starts as a whole word. */
+export const newKeyword = fields => ({
+  text: '',
+  action: ACTION.HIDE,
+  wholeWord: allows(fields),
+  packages: null,
+  enabled: true,
+  ...fields,
+});
+
+// Not the comma in "1,000".
+const COMMA = /[,，、،](?!\d{3}(?!\d))/;
+
+/** The different words of a list typed with commas. */
+export const splitList = text =>
+  uniqueBy(
+    text
+      .split(COMMA)
+      .map(word => word.trim())
+      .filter(foldText),
+    foldText,
+  );

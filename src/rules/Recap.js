@@ -1,18 +1,24 @@
-import {REASON} from '../Constants';
-import {currentQuietHours} from './Schedules';
+import {REASON, SPELL_REASONS} from '../Constants';
+import {toLocal} from './LocalTime';
+import {covers, stretchOf} from './Schedules';
 import {isRunning} from './Sessions';
 
 /**
- * The spans of history that "While you were away" covers: what Focus and Quiet
- * Hours hid since it was last dismissed, short of any spell still running.
+ * The history filter for what Focus and Quiet Hours hid, short of each spell
+ * that is still running. Its unread entries are "While you were away".
  */
-export const recapSpans = ({focus, schedules, marks}, now, utcOffset) => {
-  const running = {
-    [REASON.FOCUS]: isRunning(focus, now) ? focus : null,
-    [REASON.QUIET_HOURS]: currentQuietHours(schedules, now, utcOffset),
-  };
-  return Object.entries(running).map(([reason, spell]) => {
-    const from = marks.recapFrom[reason];
-    return {reason, from, before: Math.max(from, spell?.startedAt ?? now + 1)};
-  });
-};
+export const endedSpells = ({focus, schedules}, now, utcOffset) => ({
+  reasons: SPELL_REASONS,
+  except: [
+    ...(isRunning(focus, now)
+      ? [{reason: REASON.FOCUS, from: focus.startedAt}]
+      : []),
+    ...schedules
+      .filter(schedule => covers(schedule, toLocal(now, utcOffset)))
+      .map(schedule => ({
+        reason: REASON.QUIET_HOURS,
+        ruleId: schedule.id,
+        from: stretchOf(schedule, now, utcOffset).startedAt,
+      })),
+  ],
+});

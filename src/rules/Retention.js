@@ -6,9 +6,9 @@ const KEPT_FOR = {
   [RETENTION.MANUAL]: Infinity,
 };
 
-/** The history filter for entries older than the limit; null if there is none. */
-export const expiredFilter = (retention, now) =>
-  retention === RETENTION.MANUAL ? null : {before: now - KEPT_FOR[retention]};
+/** An entry hidden before this instant has expired. Null if none ever does. */
+export const keptFrom = (retention, now) =>
+  retention === RETENTION.MANUAL ? null : now - KEPT_FOR[retention];
 
 export const isShorter = (retention, than) =>
   KEPT_FOR[retention] < KEPT_FOR[than];

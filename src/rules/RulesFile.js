@@ -1,42 +1,69 @@
-import {literal, safeParse} from 'valibot';
+import * as v from 'valibot';
 import {MAX_RULES_FILE_BYTES} from '../Constants';
 import {findDuplicate, spellingOf} from './Keywords';
 import Refusal from './Refusal';
 import {
   APP_RULE,
-  ID_FIELDS,
   KEYWORD,
   listOf,
+  PART_RULE,
   PREFERENCES,
   record,
+  RULE_LISTS,
   SCHEDULE,
 } from './Schemas';
 
 const FORMAT = 'feltbell-rules';
-const VERSION = 1;
-const PREFERENCE_NAMES = Object.keys(PREFERENCES.entries);
+// Version 2 only adds fields that have defaults, so one shape reads both.
+const VERSIONS = [1, 2];
+const VERSION = VERSIONS[VERSIONS.length - 1];
 
 const RULES_FILE = record({
-  format: literal(FORMAT),
-  version: literal(VERSION, `It must be ${VERSION}.`),
+  format: v.literal(FORMAT),
+  version: v.picklist(VERSIONS, `It must be ${VERSIONS.join(' or ')}.`),
   settings: PREFERENCES,
   appRules: listOf(APP_RULE),
+  parts: v.optional(listOf(PART_RULE), []),
   schedules: listOf(SCHEDULE),
   keywords: listOf(KEYWORD),
 });
 
-export const writeRulesFile = ({settings, appRules, schedules, keywords}) => {
-  const preferences = PREFERENCE_NAMES.map(name => [name, settings[name]]);
-  const file = {
+const toFile = (saved, isWritten) => {
+  const fieldsOf = (item, {entries}) =>
+    Object.fromEntries(
+      Object.keys(entries)
+        .filter(name => isWritten(item[name], entries[name]))
+        .map(name => [name, item[name]]),
+    );
+  const lists = Object.entries(RULE_LISTS).map(([list, {schema}]) => [
+    list,
+    saved[list].map(item => fieldsOf(item, schema)),
+  ]);
+  return {
     format: FORMAT,
     version: VERSION,
-    settings: Object.fromEntries(preferences),
-    appRules,
-    schedules,
-    keywords,
+    settings: fieldsOf(saved.settings, PREFERENCES),
+    ...Object.fromEntries(lists),
   };
-  const text = `${JSON.stringify(file, null, 2)}\n`;
-  if (new TextEncoder().encode(text).length > MAX_RULES_FILE_BYTES) {
+};
+
+const isNotDefault = (value, schema) =>
+  JSON.stringify(value) !== JSON.stringify(v.getDefault(schema));
+
+const fits = text =>
+  new TextEncoder().encode(text).length <= MAX_RULES_FILE_BYTES;
+
+/** Laid out for reading, unless only a bare file would be small enough to import. */
+export const writeRulesFile = saved => {
+  const text = [
+    `${JSON.stringify(
+      toFile(saved, () => true),
+      null,
+      2,
+    )}\n`,
+    JSON.stringify(toFile(saved, isNotDefault)),
+  ].find(fits);
+  if (!text) {
     throw new Refusal('Your rules do not fit in a file of 1 MB.');
   }
   return text;
@@ -46,17 +73,17 @@ const refuseField = (path, cause) => {
   const field = path
     .map(key => (typeof key === 'number' ? `[${key}]` : `.${key}`))
     .join('');
-  throw new Refusal(`The field ${field.slice(1)} is wrong. ${cause}`);
+  throw new Refusal(`The field ${field.slice(1, 80)} is wrong. ${cause}`);
 };
 
 const checkIds = rules =>
-  Object.entries(ID_FIELDS).forEach(([list, field]) => {
+  Object.entries(RULE_LISTS).forEach(([list, {field, keyOf}]) => {
     const seen = new Set();
     rules[list].forEach((item, index) => {
-      if (seen.has(item[field])) {
+      if (seen.has(keyOf(item))) {
         refuseField([list, index, field], 'An earlier item has the same one.');
       }
-      seen.add(item[field]);
+      seen.add(keyOf(item));
     });
   });
 
@@ -87,12 +114,19 @@ const checkDuplicateWords = ({keywords}) => {
   });
 };
 
+const NOT_RULES = 'This is not a Feltbell rules file';
+// An engine's own message can quote the file, so only the place is taken from it.
+const PLACE = /line \d+|position \d+/;
+
 const parseJson = text => {
   try {
     // Trimming also takes off a byte-order mark.
     return JSON.parse(text.trim());
   } catch (error) {
-    throw new Refusal(`This file is not valid JSON in UTF-8. ${error.message}`);
+    const place = error.message.match(PLACE);
+    throw new Refusal(
+      `${NOT_RULES}: it is not valid JSON in UTF-8${place ? `, at ${place[0]}` : ''}.`,
+    );
   }
 };
 
@@ -105,16 +139,14 @@ export const readRulesFile = text => {
   }
   const json = parseJson(text);
   if (json?.format !== FORMAT) {
-    throw new Refusal(
-      `This is not a Feltbell rules file: its field format must be “${FORMAT}”.`,
-    );
+    throw new Refusal(`${NOT_RULES}: its field format must be “${FORMAT}”.`);
   }
-  if (json.version > VERSION) {
+  if (Number.isInteger(json.version) && json.version > VERSION) {
     throw new Refusal(
       `This file is from a newer Feltbell: its field version is ${json.version}. Update the app to import it.`,
     );
   }
-  const {issues, output} = safeParse(RULES_FILE, json, {abortEarly: true});
+  const {issues, output} = v.safeParse(RULES_FILE, json, {abortEarly: true});
   if (issues) {
     refuseField(
       issues[0].path.map(step => step.key),
@@ -124,6 +156,6 @@ export const readRulesFile = text => {
   checkIds(output);
   checkScheduleLinks(output);
   checkDuplicateWords(output);
-  const {settings, appRules, schedules, keywords} = output;
-  return {settings, appRules, schedules, keywords};
+  const {settings, appRules, parts, schedules, keywords} = output;
+  return {settings, appRules, parts, schedules, keywords};
 };

@@ -51,15 +51,12 @@ export const currentQuietHours = (schedules, now, utcOffset) => {
   if (stretches.length === 0) {
     return null;
   }
-  const startedAt = Math.min(...stretches.map(each => each.startedAt));
   let endsAt = now;
   while (stretches.length > 0 && endsAt < now + 8 * DAY) {
     endsAt = Math.max(...stretches.map(each => each.endsAt));
     stretches = stretchesAt(endsAt);
   }
   return {
-    schedules: coveringAt(now),
-    startedAt,
     endsAt: stretches.length > 0 ? null : endsAt,
   };
 };

@@ -1,14 +1,24 @@
 import * as v from 'valibot';
 import {
   ACTION,
+  COOLDOWNS,
+  DELIVER,
   EVERY_DAY,
+  MAX_DELIVERY_TIMES,
+  MAX_FOCUS_MINUTES,
   MAX_KEYWORD_LENGTH,
   MAX_SCHEDULE_NAME_LENGTH,
+  MIN_FOCUS_MINUTES,
   MINUTES_PER_DAY,
   MODE,
+  PART,
+  PART_MODE,
   RETENTION,
   THEME,
 } from '../Constants';
+import {isVisible} from './Folding';
+import {unique} from './Lists';
+import {keyOfPart} from './Parts';
 
 // The shape of each rule, for the forms, the rules file and storage alike.
 
@@ -58,7 +68,20 @@ export const APP_RULE = record({
   mode: v.optional(oneOf(MODE), MODE.ALLOW),
   isPriority: v.optional(flag, false),
   scheduleIds: v.nullish(listOf(name), null),
+  deliver: v.optional(
+    oneOf([...Object.values(DELIVER), ...COOLDOWNS]),
+    DELIVER.NOW,
+  ),
   updatedAt: instant,
+});
+
+export const PART_RULE = record({
+  packageName: name,
+  kind: oneOf(PART),
+  id: name,
+  profile: v.nullish(name),
+  label: v.optional(text, ''),
+  mode: oneOf(PART_MODE),
 });
 
 export const SCHEDULE = record({
@@ -72,15 +95,15 @@ export const SCHEDULE = record({
   ),
   enabled: v.optional(flag, true),
   bringBack: v.optional(flag, false),
+  allWorkApps: v.optional(flag, false),
   createdAt: instant,
 });
 
 export const NO_WORD = 'Enter a word or phrase.';
-const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}]/u;
 
 export const KEYWORD = record({
   id: name,
-  text: v.pipe(shortText(MAX_KEYWORD_LENGTH), v.regex(VISIBLE, NO_WORD)),
+  text: v.pipe(shortText(MAX_KEYWORD_LENGTH), v.check(isVisible, NO_WORD)),
   action: v.optional(oneOf(ACTION), ACTION.HIDE),
   wholeWord: v.optional(flag, false),
   packages: v.nullish(
@@ -91,20 +114,50 @@ export const KEYWORD = record({
   createdAt: instant,
 });
 
-/** The settings that travel in a rules file. */
+export const FOCUS_LENGTH = record({
+  minutes: v.nullable(
+    v.custom(
+      value =>
+        Number.isInteger(value) &&
+        value >= MIN_FOCUS_MINUTES &&
+        value <= MAX_FOCUS_MINUTES,
+      `Choose from ${MIN_FOCUS_MINUTES} minutes to ${MAX_FOCUS_MINUTES / 60} hours.`,
+    ),
+  ),
+});
+
+const DELIVERY_TIMES = v.pipe(
+  listOf(minute),
+  v.transform(minutes => unique(minutes).sort((a, b) => a - b)),
+  v.nonEmpty('Keep at least one time.'),
+  v.maxLength(MAX_DELIVERY_TIMES, `Use ${MAX_DELIVERY_TIMES} times or fewer.`),
+);
+
+/** The settings that travel in a rules file. A new one needs a default. */
 export const PREFERENCES = record({
   theme: oneOf(THEME),
   retention: oneOf(RETENTION),
   filterOngoing: flag,
   allowCallsAndAlarms: flag,
   muteDuringFocus: flag,
+  allowReminders: v.optional(flag, true),
+  cutSounds: v.optional(flag, false),
+  lockHistory: v.optional(flag, false),
+  deliveryTimes: v.optional(DELIVERY_TIMES, [480, 780, 1080]),
 });
 
 export const SETTINGS = record({...PREFERENCES.entries, onboardingDone: flag});
 
-/** The field that tells apart the items of each list. */
-export const ID_FIELDS = {
-  appRules: 'packageName',
-  schedules: 'id',
-  keywords: 'id',
+const byId = {field: 'id', keyOf: item => item.id};
+
+/** Each list of rules: its items' shape, and what tells them apart. */
+export const RULE_LISTS = {
+  appRules: {
+    schema: APP_RULE,
+    field: 'packageName',
+    keyOf: rule => rule.packageName,
+  },
+  parts: {schema: PART_RULE, field: 'id', keyOf: keyOfPart},
+  schedules: {schema: SCHEDULE, ...byId},
+  keywords: {schema: KEYWORD, ...byId},
 };

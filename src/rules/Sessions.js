@@ -29,3 +29,16 @@ export const countdownSeconds = ({startedAt, endsAt}, now) =>
       ? Math.floor((now - startedAt) / SECOND)
       : Math.ceil((endsAt - now) / SECOND),
   );
+
+/** A session that seems to start in the future starts now, and is no longer for it. */
+export const pullSessionBack = (session, now) => {
+  const lead = Math.max(0, session.startedAt - now);
+  return {
+    ...session,
+    startedAt: session.startedAt - lead,
+    // One that has already ended must not seem to have run since.
+    endsAt:
+      session.endsAt &&
+      (session.active ? session.endsAt - lead : Math.min(session.endsAt, now)),
+  };
+};

@@ -9,13 +9,13 @@ export const validate = (schema, value) => {
   const {issues, output} = safeParse(schema, value, {abortPipeEarly: true});
   if (issues) {
     const fields = issues.map(issue => [issue.path?.[0].key, issue.message]);
-    throw new Refusal(issues[0].message, Object.fromEntries(fields));
+    throw new Refusal(issues[0].message, {fields: Object.fromEntries(fields)});
   }
   return output;
 };
 
 const refuseWord = text => {
-  throw new Refusal(text, {text});
+  throw new Refusal(text, {fields: {text}});
 };
 
 /** Twins that are already stored can still be edited; no new one can be made. */

@@ -1,0 +1,48 @@
+import {readChat} from './Chats';
+import {contentOf} from './Entries';
+import {isChat, withoutWords} from './Events';
+import {isSameMark, markOf} from './Hashes';
+import {ledgerOfLines, linesNotIn} from './Ledgers';
+
+/**
+ * What a post brings, given what its chat or key has carried before.
+ *
+ * @typedef {object} News
+ * @property {object[]} pieces What is to be judged, each alone, as events.
+ * @property {?object} unsaved The event that its entry would hold, if any.
+ * @property {() => object[]} unsavedPieces The pieces that are in that entry.
+ * @property {boolean} isStale It is a chat with no new message.
+ * @property {boolean} mayRepeat Its entry may join an identical one.
+ * @property {?number} postMark What a hold is to know its return by.
+ * @property {({isSaved, isHeld}) => Ledger} ledgerAfter
+ */
+
+const readWhole = (event, ledger, {hold}) => {
+  const lines = linesNotIn(ledger, event.lines);
+  const pieces = [lines.length > 0 ? {...event, lines} : event];
+  const postMark = markOf(contentOf(event));
+  return {
+    pieces,
+    unsavedPieces: () => pieces,
+    isStale: false,
+    mayRepeat: true,
+    postMark,
+    unsaved: hold && isSameMark(hold.savedMark, postMark) ? null : event,
+    // A return is judged by the lines that it was held by.
+    ledgerAfter: ({isSaved, isHeld}) =>
+      isSaved && !isHeld ? ledgerOfLines(event.lines) : ledger,
+  };
+};
+
+/**
+ * `isShowing` and `hold` are those of the event's key. A post that `isFound` in
+ * the shade has all its messages at stake.
+ */
+export const readNews = (event, ledger, situation) => {
+  if (isChat(event)) {
+    return readChat(event, ledger, situation);
+  }
+  // The owner's own words are never judged or saved.
+  const isReply = event.messages.length > 0;
+  return readWhole(isReply ? withoutWords(event) : event, ledger, situation);
+};
