@@ -1,138 +1,26 @@
-import fc from 'fast-check';
-import {DAY, HOUR, REASON} from '../../src/Constants';
-import {toEntry} from '../../src/rules/Entries';
-import {foldText} from '../../src/rules/Folding';
-import {keepEntries} from '../../src/store/filtering/Hiding';
+import {DAY, HOUR} from '../../src/Constants';
 import {
-  countMatching,
-  countToday,
-  loadAppTotals,
-  loadEntries,
-  loadWeek,
-} from '../../src/store/history/Queries';
-import {
-  countUnseen,
-  dismissRecap,
+  findOpening,
+  loadConversations,
   loadRecap,
-  markHistorySeen,
-} from '../../src/store/history/Unseen';
-import {createEvent} from '../../test/PhoneState';
+} from '../../src/store/history/Conversations';
+import {countToday, loadWeek} from '../../src/store/history/Days';
+import {
+  countUnread,
+  markAllRead,
+  markSeen,
+} from '../../src/store/history/Unread';
 import {
   after,
   BLOCK_CHAT,
+  chatWith,
+  KILL,
   NIGHT,
   post,
   setMode,
   START,
   story,
 } from '../support/Story';
-
-const anyText = maxLength =>
-  fc.string({unit: fc.constantFrom(..."abAß é%_'*?[\\🔥"), maxLength});
-const anyApp = fc.constantFrom('x', 'y', "z'");
-const anyReason = fc.constantFrom(...Object.values(REASON));
-const anyInstant = fc.nat(20).map(time => START + time);
-
-describe('with 400 mixed entries', () => {
-  const rows = fc.sample(
-    fc.record({
-      packageName: anyApp,
-      reason: anyReason,
-      hiddenAt: anyInstant,
-      text: anyText(12),
-    }),
-    400,
-  );
-  let phone;
-
-  beforeAll(async () => {
-    phone = await story();
-    const entries = rows.map(({reason, hiddenAt, ...fields}, i) =>
-      toEntry(
-        createEvent({key: `${i}`, postedAt: hiddenAt, ...fields}),
-        {step: reason},
-        hiddenAt,
-        null,
-      ),
-    );
-    await phone.run(keepEntries(entries));
-  });
-
-  test('any filter gives what filtering the whole list would', async () => {
-    const spans = fc.uniqueArray(
-      fc.record({reason: anyReason, from: anyInstant, before: anyInstant}),
-      {selector: span => span.reason},
-    );
-    const anyFilter = fc.record(
-      {search: anyText(3), packageName: anyApp, reason: anyReason, spans},
-      {requiredKeys: []},
-    );
-    await fc.assert(
-      fc.asyncProperty(anyFilter, async filter => {
-        const expected = rows
-          .map((row, i) => ({...row, key: `${i}`}))
-          .filter(
-            ({text, packageName, reason, hiddenAt}) =>
-              [text, packageName].some(field =>
-                foldText(field).includes(foldText(filter.search ?? '')),
-              ) &&
-              packageName === (filter.packageName ?? packageName) &&
-              reason === (filter.reason ?? reason) &&
-              (filter.spans?.some(
-                span =>
-                  span.reason === reason &&
-                  hiddenAt >= span.from &&
-                  hiddenAt < span.before,
-              ) ??
-                true),
-          )
-          .sort((a, b) => b.hiddenAt - a.hiddenAt || b.key - a.key);
-        const found = await phone.entries(filter);
-        expect(found.map(entry => entry.notificationKey)).toEqual(
-          expected.map(row => row.key),
-        );
-        expect((await phone.run(countMatching(filter))).count).toBe(
-          expected.length,
-        );
-      }),
-      {numRuns: 200},
-    );
-  });
-
-  test('the totals count each app', async () => {
-    const totals = await phone.run(loadAppTotals());
-    expect(totals).toHaveLength(3);
-    totals.forEach(({packageName, count}) =>
-      expect(rows.filter(row => row.packageName === packageName)).toHaveLength(
-        count,
-      ),
-    );
-  });
-
-  test.each([
-    [{}],
-    [{packageName: 'x'}],
-    [{reason: 'focus'}],
-    [{packageName: 'x', reason: 'focus'}],
-  ])(
-    'a deep page of %j seeks in an index, and neither scans nor sorts',
-    async filter => {
-      const plans = [];
-      const unwatch = phone.watch((call, [sql, values]) =>
-        plans.push(
-          ...phone.database.query(`EXPLAIN QUERY PLAN ${sql}`, values),
-        ),
-      );
-      await phone.run(
-        loadEntries({...filter, below: {hiddenAt: START + 5, seq: 9}}),
-      );
-      unwatch();
-      const plan = plans.map(step => step.detail).join('\n');
-      expect(plan).toMatch(/SEARCH entries USING INDEX .*hiddenAt<\?/);
-      expect(plan).not.toMatch(/SCAN|TEMP B-TREE/);
-    },
-  );
-});
 
 test.each(['title', 'body', 'longer', 'sub', 'line', 'sender', 'said', 'chat'])(
   'a search finds %j',
@@ -146,9 +34,55 @@ test.each(['title', 'body', 'longer', 'sub', 'line', 'sender', 'said', 'chat'])(
     };
     const phone = await story([BLOCK_CHAT, post('a', 'Body', fields)]);
     expect(await phone.texts({search})).toEqual(['Body']);
-    expect(await phone.texts({search: `${search} body`})).toEqual([]);
+    expect(await phone.texts({search: `body ${search}`})).toEqual(['Body']);
+    expect(await phone.texts({search: `"${search} body"`})).toEqual([]);
   },
 );
+
+test.each([
+  ['jose', 'José', true],
+  ['José', 'jose', true],
+  ['καλημερα', 'Καλημέρα', true],
+  ['lodz', 'Łódź', true],
+  ['viet', 'Việt', true],
+  ['“gate b”', 'Use Gate\nB', true],
+  ['"gate b', 'Gate B', true],
+  ['100%', '100% 🔥', true],
+  ['1_0', '100', false],
+  ['कम', 'काम', false],
+  ['かき', 'かぎ', false],
+  ['мои', 'мой', false],
+])('a search for %j in %j: %j', async (search, text, isFound) => {
+  const phone = await story([BLOCK_CHAT, post('a', text)]);
+  expect(await phone.texts({search})).toEqual(isFound ? [text] : []);
+});
+
+test('the longest search runs, and a longer one is refused', async () => {
+  const phone = await story([BLOCK_CHAT, post('a', 'Hi')]);
+  const search = Array.from({length: 250}, (_, i) =>
+    String.fromCharCode(0x4e00 + i),
+  ).join(' ');
+  expect(await phone.texts({search})).toEqual([]);
+  await expect(phone.texts({search: `${search} x`})).rejects.toThrow(
+    '500 characters',
+  );
+});
+
+test('what is caught up is listed when it came, and kept from when it was hidden', async () => {
+  const phone = await story([
+    BLOCK_CHAT,
+    {phone: 'disconnect'},
+    after(9 * HOUR),
+    post('a', 'Evening'),
+    after(20 * HOUR),
+    {phone: 'reconnect'},
+  ]);
+  expect(await phone.run(countToday())).toBe(0);
+  await phone.play(after(30 * DAY + 20 * HOUR));
+  expect(await phone.entries()).toMatchObject([
+    {listedAt: START + 9 * HOUR + 1, hiddenAt: START + 20 * HOUR},
+  ]);
+});
 
 test('today and the week follow the time zone', async () => {
   const phone = await story([
@@ -158,7 +92,7 @@ test('today and the week follow the time zone', async () => {
     post('b', 'Four'),
   ]);
   const look = async () => ({
-    today: (await phone.run(countToday())).count,
+    today: await phone.run(countToday()),
     week: (await phone.run(loadWeek())).days.map(
       day => day.counts.blocked ?? 0,
     ),
@@ -180,23 +114,41 @@ test('the recap covers spells that have ended, until it is dismissed', async () 
     post('c', 'Blocked', {packageName: 'app.shop'}),
   ]);
   const recapTexts = async () =>
-    phone.texts({spans: (await phone.run(loadRecap())).spans});
+    (await phone.run(loadRecap(5))).rows.map(row => row.entry.text);
   expect(await recapTexts()).toEqual([]);
   await phone.play({focus: 'stop'});
-  const recap = await phone.run(loadRecap());
-  expect(recap.apps).toEqual([
-    {packageName: 'app.mail', label: 'Mail', count: 1},
-  ]);
-  await phone.run(dismissRecap(recap.spans));
-  expect(await recapTexts()).toEqual([]);
-  await phone.play(after(DAY), {phone: 'killApp'});
+  expect(await recapTexts()).toEqual(['Focused']);
+  await phone.run(markAllRead((await phone.run(loadRecap(5))).filter));
+  expect([await recapTexts(), await phone.run(countUnread())]).toEqual([[], 2]);
+  await phone.play(after(DAY), KILL);
   expect(await recapTexts()).toEqual(['Quiet']);
 });
 
-test('entries are new until History has been seen', async () => {
-  const phone = await story([BLOCK_CHAT, post('a', 'One'), post('b', 'Two')]);
-  expect(await phone.run(countUnseen())).toBe(2);
-  await phone.run(markHistorySeen());
-  await phone.play(post('c', 'Three'));
-  expect(await phone.run(countUnseen())).toBe(1);
+test('the recap has a row for each chat and for an app’s others, and shares what is unread', async () => {
+  const say = chatWith();
+  say('One', {sender: 'Ida'});
+  const phone = await story([
+    {focus: 25},
+    say('Two'),
+    post('b', 'Backup done'),
+    say('Three'),
+    {focus: 'stop'},
+  ]);
+  const {rows} = await phone.run(loadRecap(5));
+  expect(rows).toMatchObject([
+    {count: 3, senders: ['Sam', 'Ida'], entry: {text: 'Three'}},
+    {count: 1, senders: []},
+  ]);
+  const opening = await phone.run(findOpening(rows[0].entry.thread));
+  expect(opening.text).toBe('Two');
+  await phone.run(markSeen([opening]));
+  await phone.play(KILL);
+  expect([
+    (await phone.run(loadRecap(5))).count,
+    await phone.run(countUnread()),
+  ]).toEqual([2, 2]);
+  expect(await phone.run(loadConversations(5))).toMatchObject([
+    {count: 1, entry: {text: 'Three'}},
+    {count: 1},
+  ]);
 });

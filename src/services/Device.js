@@ -11,6 +11,7 @@
  * @property {Clock} clock
  * @property {Files} files
  * @property {System} system
+ * @property {Lock} lock
  * @property {Errors} errors
  */
 
@@ -25,14 +26,29 @@
  * @property {?string} bigText
  * @property {?string} subText
  * @property {string[]} lines
- * @property {{sender: ?string, text: ?string}[]} messages Oldest first.
- * @property {?string} category
+ * @property {Message[]} messages Oldest first. A chat carries its earlier ones.
+ * @property {?string} conversationId The shortcut's id.
+ * @property {?string} conversationTitle A group chat's own name.
+ * @property {?string} channelId
+ * @property {?string} channelName
+ * @property {?string} profile Null for the owner's main profile.
+ * @property {?string} category `transport` for all that has a media session.
  * @property {?string} groupKey Null unless it belongs to a group.
  * @property {boolean} isGroupSummary
  * @property {boolean} isOngoing True for all that the user cannot clear.
  * @property {boolean} hasProgress
  * @property {boolean} isFullScreen
+ * @property {boolean} isInsistent It rings until stopped, or uses alarm audio.
+ * @property {boolean} overridesDnd Its channel may override Do Not Disturb.
  * @property {boolean} isRedacted Android withheld the text.
+ */
+
+/**
+ * @typedef {object} Message
+ * @property {?string} sender
+ * @property {?string} text
+ * @property {?number} sentAt
+ * @property {boolean} isOwn The phone's owner wrote it.
  */
 
 /**
@@ -41,7 +57,10 @@
  * @typedef {object} Signal
  * @property {string} type One of SIGNAL.
  * @property {number} at
- * @property {NotificationEvent} [event] With POSTED.
+ * @property {NotificationEvent} [event] With POSTED and REMOVED.
+ * @property {string} [reason] With REMOVED: one of REMOVAL.
+ * @property {number} [bootedAt] With BOOTED.
+ * @property {number} [dueAt] With WOKEN.
  * @property {string} [packageName] With UNINSTALLED.
  */
 
@@ -55,27 +74,33 @@
  *   Each icon is a base64 PNG.
  * @property {(limit: number) => Promise<Signal[]>} takeSignals
  *   Takes the oldest signals off the queue.
+ * @property {(dueAt: number) => Promise<void>} wakeAt
+ *   Queues WOKEN at that instant, a moment from now, if the process still lives.
  * @property {(groupKeys: ?string[]) => Promise<NotificationEvent[]>} getActiveNotifications
  *   What is showing: in these groups, or everything for null. Rejects while
  *   not connected, since an empty list would pass for an empty shade.
  * @property {(key: string, postedAt: number) => Promise<boolean>} cancelNotification
- *   Never touches a newer post under the key. False if this post still shows.
+ *   False if this post still shows, as a summary with children does. It checks
+ *   for a newer post first, but takes one that lands just after the check.
  * @property {(key: string, postedAt: number, duration: number) => Promise<boolean>} snoozeNotification
  *   The same, but Android posts it again after `duration` milliseconds.
- * @property {(until: ?number) => Promise<void>} muteSounds
- *   Lasts until that instant, `unmuteSounds` or a disconnect.
+ * @property {(from: number, until: ?number) => Promise<void>} muteSounds
+ *   Between those instants, unless `unmuteSounds` or a disconnect comes first.
  * @property {() => Promise<void>} unmuteSounds
  *   Like `muteSounds`, does nothing while not connected.
- * @property {(key: string, postedAt: number, packageName: string) => Promise<string>} openNotification
+ * @property {(duration: number) => Promise<void>} hushSounds
+ *   A brief mute, apart from that one. Zero ends it.
+ * @property {(key: string, postedAt: number, packageName: string, profile: ?string) => Promise<string>} openNotification
  *   Opens what that post would have opened, or else its app. One of OPENED.
  */
 
 /**
  * @typedef {object} Reminder
  * @property {() => Promise<void>} askPermission A refusal resolves quietly.
+ * @property {() => Promise<boolean>} isAllowed
  * @property {(endsAt: number) => Promise<void>} schedule
  *   Replaces the alarm. It queues ALARM even when posting is refused.
- * @property {() => Promise<void>} cancel
+ * @property {() => Promise<void>} cancel Also removes a reminder that shows.
  * @property {(callback: () => void) => () => void} onOpened
  *   Reports a tap on the reminder, also the one that launched the app.
  */
@@ -88,8 +113,10 @@
  * @property {(sql: string, values: Array) => Promise<object[]>} query
  * @property {(statements: {sql: string, rows: Array[]}[]) => Promise<void>} transact
  *   Runs each statement once for each row of values, all or nothing.
- * @property {() => Promise<void>} discardSetAside
- *   Deletes the files that were set aside as corrupt.
+ * @property {() => Promise<void>} setAside Keeps the file, and begins an empty one.
+ * @property {() => Promise<string[]>} listSetAside Their names, the latest first.
+ * @property {(name: string, sql: string, values: Array) => Promise<object[]>} querySetAside
+ * @property {() => Promise<void>} discardSetAside Deletes them all.
  */
 
 /**
@@ -127,10 +154,19 @@
  * @property {(theme: string) => Promise<void>} setTheme
  *   One of THEME, for what Android draws: the time picker and system bars.
  * @property {(isRunning: boolean, endsAt: ?number) => Promise<void>} setFocusTile
- * @property {(packageName: string) => Promise<void>} openNotificationSettings
+ * @property {(packageName: string, channelId: ?string, conversationId: ?string) => Promise<void>} openNotificationSettings
  * @property {() => Promise<void>} openAppInfo Feltbell's own App info screen.
  * @property {() => Promise<void>} openBatterySettings
  * @property {(text: string) => Promise<void>} copyText
+ */
+
+/**
+ * The phone's own screen lock.
+ *
+ * @typedef {object} Lock
+ * @property {() => Promise<boolean>} hasScreenLock
+ * @property {() => Promise<boolean>} unlock Asks for it. False unless it was given.
+ * @property {(isBlank: boolean) => Promise<void>} blankRecents
  */
 
 /**

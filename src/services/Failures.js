@@ -6,4 +6,12 @@ const CORRUPT = 'SQLiteDatabaseCorruptException';
 export const isDeviceFailure = error =>
   typeof error?.code === 'string' && error.code !== WRONG_SQL;
 
-export const isCorruption = error => error?.code === CORRUPT;
+/** SQLite does not notice damage to the end of a long row, but parsing it does. */
+export const isCorruption = error =>
+  error?.code === CORRUPT || error instanceof SyntaxError;
+
+/** What a read gives, or `otherwise` if it meets damage. */
+export const unlessDamaged = (reading, otherwise) =>
+  reading.catch(error =>
+    isCorruption(error) ? otherwise : Promise.reject(error),
+  );

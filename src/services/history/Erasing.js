@@ -1,48 +1,38 @@
-import {readRows} from './Reading';
-import {BATCH_SIZE, slotsFor} from './Rows';
-import {rebuild, wipeLog} from './Texts';
+import {readSeqs} from './Reading';
+import {deleteRows, putEntries, queryEntries} from './Rows';
+import {CREATE_ENTRY_TABLES, ENTRY_TABLES} from './Schema';
+import {statementsOf} from './Sql';
+import {readLastSlot, skipSlots} from './Texts';
 
-// The rows come newest first. One hidden again since it was read is spared.
-const deleteRows = (history, rows) =>
-  rows.length > 0 &&
-  history.inTurn(() =>
-    history.transact([
-      {
-        sql: `DELETE FROM entries NOT INDEXED
-          WHERE hiddenAt <= ? AND seq IN (${slotsFor(rows)})`,
-        rows: [[rows[0].hiddenAt, ...rows.map(row => row.seq)]],
-      },
-    ]),
-  );
+export const ERASE_BATCH = 200;
 
-export const eraseEntry = async (history, {seq}) => {
-  await deleteRows(history, [{seq, hiddenAt: Number.MAX_SAFE_INTEGER}]);
-  await wipeLog(history);
-};
+/** Deletes one batch of the entries that pass a filter. Resolves to how many. */
+export const eraseBatch = (history, filter) =>
+  history.inTurn(async () => {
+    const seqs = await readSeqs(history, filter, ERASE_BATCH);
+    await history.transact([deleteRows(seqs)]);
+    return seqs.length;
+  });
 
-/** Deletes batch by batch, so that saves get their turn. Resolves to the count. */
-export const eraseEntries = async (history, filter) => {
-  let count = 0;
-  let rows = [];
-  do {
-    const below = rows[rows.length - 1];
-    rows = await readRows(
-      history,
-      {...filter, below},
-      'hiddenAt, seq',
-      BATCH_SIZE,
-    );
-    await deleteRows(history, rows);
-    count += rows.length;
-  } while (rows.length === BATCH_SIZE);
-  if (count > 0) {
-    await wipeLog(history);
-  }
-  return count;
-};
+/** Deletes every entry up to a slot, all or nothing, by making their tables anew. */
+export const eraseAll = (history, upTo) =>
+  history.inTurn(async () => {
+    const lastSlot = await readLastSlot(history);
+    const spared =
+      upTo < lastSlot
+        ? await queryEntries(
+            history,
+            'SELECT seq FROM entries WHERE slot > ?',
+            [upTo],
+          )
+        : [];
+    await history.transact([
+      ...statementsOf(ENTRY_TABLES.map(table => `DROP TABLE ${table}`)),
+      ...statementsOf(CREATE_ENTRY_TABLES),
+      skipSlots(lastSlot),
+      ...putEntries(spared.reverse()),
+    ]);
+  });
 
-/** After clearing: gives the space back and deletes any damaged older file. */
-export const compact = async history => {
-  await rebuild(history);
-  await history.discardSetAside();
-};
+/** Gives the file's free space back. It is quick only while little is stored. */
+export const shrinkFile = history => history.query('VACUUM');

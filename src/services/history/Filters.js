@@ -1,114 +1,170 @@
-import {foldText} from '../../rules/Folding';
-import {codeOf, STORED_REASONS} from './Rows';
-import {PAIR_COLUMNS, pairBits} from './Signatures';
-import {textColumn} from './Texts';
+import {searchTerms} from '../../rules/Search';
+import {appIdOf} from './Origins';
+import {bitOf, codeOf, STORED_REASONS} from './Rows';
+import {BIT_COLUMNS, signatureOf} from './Signatures';
+import {allOf, clause, tightest} from './Sql';
 
 /**
- * Which entries to read, count or delete. Every field is optional.
+ * Which entries to read, count or change. Every field is optional.
  *
  * @typedef {object} HistoryFilter
  * @property {string} search
  * @property {string} packageName
  * @property {string[]} packages Any of these apps.
+ * @property {number} thread An entry's `thread`.
  * @property {string} reason
- * @property {number} from Hidden at or after this instant.
- * @property {number} before Hidden before this instant.
- * @property {{reason: string, from: number, before: number}[]} spans Any of these.
- * @property {number} lastSeq No entry added after this one.
- * @property {{hiddenAt: number, seq: number}} below Further down the list than this.
+ * @property {string[]} reasons Any of these.
+ * @property {{reason: string, ruleId: ?string, from: number}[]} except
+ *   Nothing that one of these has hidden since `from`.
+ * @property {boolean} isUnread
+ * @property {boolean} wasRemoved If true, none that stayed in the shade.
+ * @property {number} from Listed at or after this instant.
+ * @property {number} before Listed before this instant.
+ * @property {number} hiddenFrom
+ * @property {number} hiddenBefore
+ * @property {number} upTo Nothing saved or repeated since `readLastSlot` gave this.
+ * @property {object} below Older in the list than this entry.
+ * @property {object} above Newer in the list than this entry.
  */
 
-const isSet = value => value !== undefined && value !== null;
-const clause = (sql, ...values) => values.every(isSet) && {sql, values};
+const EVERY = {reason: STORED_REASONS.map(codeOf), isUnread: [0, 1]};
 
-const join = (operator, clauses, whenEmpty) => {
-  const present = clauses.filter(Boolean);
-  return {
-    sql: present.map(({sql}) => `(${sql})`).join(operator) || whenEmpty,
-    values: present.flatMap(({values}) => values),
-  };
-};
-const allOf = clauses => join(' AND ', clauses, '1');
-const anyOf = clauses => join(' OR ', clauses, '0');
-
-const tightest = (pick, bounds) =>
-  bounds.some(isSet) ? pick(...bounds.filter(isSet)) : null;
+const beyond = (entry, sign) =>
+  entry &&
+  clause(
+    `(+listedAt, lag, seq) ${sign} (?, ?, ?)`,
+    entry.listedAt,
+    entry.hiddenAt - entry.listedAt,
+    entry.seq,
+  );
 
 // One bound a side, since SQLite seeks by only one and scans past the others.
-const timeRange = (...ranges) =>
-  allOf([
-    clause(
-      'hiddenAt >= ?',
-      tightest(
-        Math.max,
-        ranges.map(range => range.from),
-      ),
-    ),
-    clause(
-      'hiddenAt < ?',
-      tightest(
-        Math.min,
-        ranges.map(range => range.before),
-      ),
-    ),
-  ]);
+const timeClauses = (filter, slice) => {
+  const {above, below, hiddenFrom, hiddenBefore} = filter;
+  const from = tightest(Math.max, filter.from, slice.from, above?.listedAt);
+  const before = tightest(
+    Math.min,
+    filter.before,
+    slice.before,
+    hiddenBefore,
+    below && below.listedAt + 1,
+  );
+  return [
+    clause('listedAt >= ?', from),
+    clause('listedAt < ?', before),
+    clause('listedAt + lag >= ?', hiddenFrom),
+    clause('listedAt + lag < ?', hiddenBefore),
+    beyond(below, '<'),
+    beyond(above, '>'),
+    clause('slot <= ?', filter.upTo),
+  ];
+};
 
-const commonTo = (
-  {packageName, packages, lastSeq, below, ...filter},
-  range,
-) => [
-  timeRange(filter, range, {before: below && below.hiddenAt + 1}),
-  clause('hiddenAt < ? OR seq < ?', below?.hiddenAt, below?.seq),
-  clause('seq <= ?', lastSeq),
-  clause('packageName = ?', packageName),
-  clause(
-    "instr(?, ' ' || packageName || ' ')",
-    packages && ` ${packages.join(' ')} `,
+const RULE_ID = '(SELECT ruleId FROM origins WHERE origin = entries.origin)';
+
+const outsideOf = ({reason, ruleId, from}) => {
+  const since = `reason + 0 = ${codeOf(reason)} AND entries.listedAt + entries.lag >= ?`;
+  return ruleId
+    ? clause(`NOT (${since} AND ${RULE_ID} IS ?)`, from, ruleId)
+    : clause(`NOT (${since})`, from);
+};
+
+// The values that each indexed column may have; undefined for any.
+const columnsOf = ({
+  packageName,
+  packages,
+  thread,
+  reason,
+  reasons,
+  isUnread,
+}) => {
+  const among = (one, several) =>
+    one ? [one].filter(each => several?.includes(each) ?? true) : several;
+  return {
+    thread: among(thread),
+    app: among(packageName, packages)?.map(appIdOf),
+    reason: among(reason, reasons)?.map(codeOf),
+    isUnread: isUnread === undefined ? undefined : [Number(isUnread)],
+  };
+};
+
+// The plus keeps SQLite from choosing another index for the sake of a column.
+const entryClauses = (filter, columns) => [
+  ...Object.entries(columns).map(
+    ([name, values]) => values && clause(`+${name} IN (${values})`),
   ),
+  filter.wasRemoved && clause(`NOT flags & ${bitOf('isNotRemoved')}`),
+  ...(filter.except ?? []).map(outsideOf),
 ];
 
-const spansOf = ({spans, reason}) =>
-  spans?.filter(span => !reason || span.reason === reason) ??
-  (reason ? [{reason}] : null);
-
-export const isSearch = ({search}) => Boolean(search && foldText(search));
-
-const source = (index, clauses) => {
+const source = (table, clauses) => {
   const {sql, values} = allOf(clauses);
-  return {sql: `FROM entries INDEXED BY ${index} WHERE ${sql}`, values};
+  return {sql: `FROM ${table} WHERE ${sql}`, values};
 };
 
-/** A filter with no search, as FROM clauses that are each one run of an index. */
-export const indexRuns = filter => {
-  const everyReason = STORED_REASONS.map(reason => ({reason}));
-  const spans = spansOf(filter) ?? (filter.packageName ? everyReason : null);
-  if (!spans) {
-    return [source('byTime', commonTo(filter, {}))];
-  }
-  return spans.map(span =>
-    source(filter.packageName ? 'byApp' : 'byReason', [
-      clause('reason = ?', codeOf(span.reason)),
-      ...commonTo(filter, span),
-    ]),
-  );
-};
+const bitCount = bits => (bits >>> 0).toString(2).replace(/0/g, '').length;
+const asPattern = term => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
-/** A search within a range of time, as a FROM clause. */
-export const searchRun = (filter, range) => {
-  const term = foldText(filter.search);
-  const spans = spansOf(filter);
-  return source('byTime', [
-    ...pairBits(term).map(
-      (bits, i) =>
-        bits !== 0 && clause(`${PAIR_COLUMNS[i]} & ? = ?`, bits, bits),
+// Cheapest and most telling first: the bits, then the text, then the entry.
+const timelineRun = (filter, terms, slice) => {
+  const bitClauses = signatureOf(terms.join(' '))
+    .map((bits, i) => clause(`${BIT_COLUMNS[i]} & ? = ?`, bits, bits))
+    .filter(({values}) => values[0] !== 0)
+    .sort((a, b) => bitCount(b.values[0]) - bitCount(a.values[0]));
+  const inText = allOf(
+    terms.map(term =>
+      clause("IFNULL(folded, words) LIKE ? ESCAPE '\\'", asPattern(term)),
     ),
-    ...commonTo(filter, range),
-    spans &&
-      anyOf(
-        spans.map(span =>
-          allOf([clause('reason = ?', codeOf(span.reason)), timeRange(span)]),
-        ),
-      ),
-    clause(`instr(${textColumn('folded')}, ?)`, term),
+  );
+  const inEntry = allOf(entryClauses(filter, columnsOf(filter)));
+  const holds = ({sql, values}, table, key) =>
+    sql !== '1' &&
+    clause(
+      `SELECT ${sql} FROM ${table} WHERE ${key} = timeline.${key}`,
+      ...values,
+    );
+  return source('timeline', [
+    ...bitClauses,
+    ...timeClauses(filter, slice),
+    holds(inText, 'texts', 'slot'),
+    holds(inEntry, 'entries', 'seq'),
   ]);
+};
+
+// The two columns that lead the index which suits the filter best.
+const leadingColumns = (filter, {thread, reason, isUnread}) => {
+  if (thread) {
+    return ['thread', 'isUnread'];
+  }
+  if (filter.packageName) {
+    return ['app', 'reason'];
+  }
+  return reason || isUnread ? ['reason', 'isUnread'] : null;
+};
+
+/**
+ * A filter within a slice of time, as FROM clauses that have no row in common.
+ * Each is one run of an index, in the list's order.
+ */
+export const runsOf = (filter, slice = {}) => {
+  const terms = searchTerms(filter.search);
+  const columns = columnsOf(filter);
+  const leading = terms.length === 0 && leadingColumns(filter, columns);
+  if (!leading) {
+    return [timelineRun(filter, terms, slice)];
+  }
+  const [first, second] = leading;
+  const rest = [
+    ...timeClauses(filter, slice),
+    ...entryClauses(filter, {...columns, [first]: null, [second]: null}),
+  ];
+  const valuesOf = name => columns[name] ?? EVERY[name];
+  return valuesOf(first).flatMap(one =>
+    valuesOf(second).map(other =>
+      source('entries', [
+        clause(`${first} = ? AND ${second} = ?`, one, other),
+        ...rest,
+      ]),
+    ),
+  );
 };

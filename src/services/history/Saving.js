@@ -1,140 +1,137 @@
-import {GROUP_WINDOW} from '../../Constants';
-import {absorb, contentOf, identityOf} from '../../rules/Entries';
-import {ENTRY_COLUMNS, FLAG, fromRow, putEntries, slotsFor} from './Rows';
-import {fingerprintOf} from './Signatures';
-import {readTextCounts} from './Texts';
+import {identityOf} from '../../rules/Entries';
+import {hashOf} from '../../rules/Hashes';
+import {groupBy, unique} from '../../rules/Lists';
+import {absorb} from '../../rules/Repeats';
+import {threadIdOf} from './Origins';
+import {readEntry, readSeqs} from './Reading';
+import {
+  bitOf,
+  deleteRows,
+  fingerprintOf,
+  putEntries,
+  queryEntries,
+} from './Rows';
+import {BATCH_SIZE, slotsFor, statementsOf} from './Sql';
 
-const NEAR_IN_GROUP = `FROM entries INDEXED BY byGroup
-  WHERE groupKey = ?1 AND packageName = ?2
-  AND lastPostedAt BETWEEN ?3 - ${GROUP_WINDOW} AND ?4 + ${GROUP_WINDOW}`;
-
-const DROP_SUMMARIES = `DELETE ${NEAR_IN_GROUP}
-  AND flags & ${FLAG.SUMMARY} AND postedAt >= ?3 - ${GROUP_WINDOW}`;
-
-// Of several snoozed under one key, Android brings back only the last.
-const FORGET_REPLACED = `UPDATE entries SET returnsAt = NULL
-  WHERE returnsAt IS NOT NULL AND notificationKey = ? AND lastPostedAt < ?`;
-
-// For each group, the runs of time in which its children were posted.
-const childRuns = sightings => {
-  const runs = [];
-  const latest = new Map();
-  sightings
-    .filter(({groupKey, isGroupSummary}) => groupKey && !isGroupSummary)
-    .forEach(({groupKey, packageName, postedAt}) => {
-      const run = latest.get(groupKey);
-      const gap = run?.packageName === packageName ? postedAt - run.last : -1;
-      if (gap >= 0 && gap <= GROUP_WINDOW) {
-        run.last = postedAt;
-      } else {
-        latest.set(groupKey, {
-          groupKey,
-          packageName,
-          first: postedAt,
-          last: postedAt,
-        });
-        runs.push(latest.get(groupKey));
-      }
-    });
-  return runs.map(run => [run.groupKey, run.packageName, run.first, run.last]);
+// The entries of each identity, newest first, among those that `which` picks.
+const findAlike = async (history, identities, which) => {
+  const fingerprints = unique(identities.filter(Boolean)).map(each =>
+    hashOf(each),
+  );
+  const seqs = which(`fingerprint IN (${slotsFor(fingerprints)})`);
+  return groupBy(
+    fingerprints.length > 0
+      ? await queryEntries(history, seqs, fingerprints)
+      : [],
+    identityOf,
+  );
 };
 
-const describe = entry => {
-  const content = contentOf(entry);
-  const identity = identityOf(entry, content);
-  return {entry, content, identity, fingerprint: fingerprintOf(identity)};
-};
+const LATEST = where =>
+  `SELECT MAX(seq) AS seq FROM entries WHERE ${where} GROUP BY fingerprint`;
 
-// The rows to write, given the latest stored entry of each identity.
-const mergeRepeats = (sightings, stored) => {
-  const latest = new Map(stored.map(item => [item.identity, item]));
-  const changed = new Set();
-  sightings.forEach(sighting => {
-    const known = latest.get(sighting.identity);
-    const merged = known && absorb(known.entry, sighting.entry);
-    if (!merged) {
-      latest.set(sighting.identity, sighting);
-      changed.add(sighting);
-    } else if (merged !== known.entry) {
-      changed.add(Object.assign(known, describe(merged)));
+const mergeRepeats = async (history, sightings) => {
+  const identities = sightings.map(identityOf);
+  const stored = await findAlike(
+    history,
+    identities.filter((_, i) => sightings[i].mayRepeat),
+    LATEST,
+  );
+  const changed = [];
+  const places = new Map();
+  sightings.forEach((sighting, i) => {
+    const identity = identities[i];
+    const known = sighting.mayRepeat
+      ? (changed[places.get(identity)] ?? stored.get(identity)?.[0])
+      : null;
+    const merged = known && absorb(known, sighting);
+    if (!merged || merged !== known) {
+      const place = (merged ? places.get(identity) : null) ?? changed.length;
+      changed[place] = merged ?? sighting;
+      places.set(identity, place);
     }
   });
-  return Array.from(changed);
-};
-
-const findLatest = async (history, fingerprints) => {
-  const rows = await history.query(
-    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE seq IN (
-      SELECT MAX(seq) FROM entries
-      WHERE fingerprint IN (${slotsFor(fingerprints)}) GROUP BY fingerprint)`,
-    fingerprints,
-  );
-  return rows.map(fromRow).map(describe);
+  return changed;
 };
 
 /**
- * Saves up to BATCH_SIZE sightings in one transaction. A repeat joins its row,
- * and a summary's row gives way to children that came with it. Call it in
- * the history's turn.
+ * Saves up to BATCH_SIZE sightings, and runs the other statements, in one
+ * transaction. One that `mayRepeat` joins the entry that it repeats.
  */
-export const saveSightings = async (history, sightings) => {
-  const described = sightings.map(describe);
-  const [stored, {lastSlot}] = await Promise.all([
-    findLatest(
-      history,
-      described.map(item => item.fingerprint),
+export const saveSightings = (history, sightings, statements = []) =>
+  history.inTurn(async () =>
+    history.transact(
+      putEntries(await mergeRepeats(history, sightings)).concat(statements),
     ),
-    readTextCounts(history),
-  ]);
-  const items = mergeRepeats(described, stored);
-  if (items.length > 0) {
-    const snoozed = sightings.filter(({returnsAt}) => returnsAt !== null);
-    await history.transact([
-      ...putEntries(items, lastSlot),
-      {sql: DROP_SUMMARIES, rows: childRuns(sightings)},
-      {
-        sql: FORGET_REPLACED,
-        rows: snoozed.map(each => [each.notificationKey, each.postedAt]),
-      },
-    ]);
-  }
-};
+  );
 
+/** Puts a deleted entry back, as one with any repeat of it that has come since. */
 export const restoreEntry = (history, entry) =>
   history.inTurn(async () => {
-    const {lastSlot} = await readTextCounts(history);
-    await history.transact(putEntries([describe(entry)], lastSlot));
+    const identity = identityOf(entry);
+    const since = where =>
+      `SELECT MIN(seq) AS seq FROM entries WHERE ${where} AND seq > ${entry.seq}`;
+    const [repeat] =
+      (await findAlike(history, [identity], since)).get(identity) ?? [];
+    const merged = repeat && absorb(entry, repeat);
+    await history.transact([
+      deleteRows(merged ? [repeat.seq] : []),
+      ...putEntries([merged ?? entry]),
+    ]);
   });
 
-/** Whether a child that came with this summary has been saved. */
-export const hasSavedChild = async (
-  history,
-  {groupKey, packageName, postedAt},
-) => {
-  const rows = await history.query(
-    `SELECT seq ${NEAR_IN_GROUP} AND NOT flags & ${FLAG.SUMMARY} LIMIT 1`,
-    [groupKey, packageName, postedAt, postedAt],
-  );
-  return rows.length > 0;
+/** Rewrites an entry as `revise` has it, or deletes it for null, if it is still there. */
+export const reviseEntry = (history, seq, revise) =>
+  history.inTurn(async () => {
+    const entry = await readEntry(history, seq);
+    if (entry) {
+      const revised = revise(entry);
+      await history.transact(
+        revised ? putEntries([revised]) : [deleteRows([seq])],
+      );
+    }
+    return entry;
+  });
+
+export const markNotRemoved = (history, sightings) =>
+  history.transact([
+    {
+      sql: `UPDATE entries SET flags = flags | ${bitOf('isNotRemoved')}
+        WHERE thread = ? AND isUnread IN (0, 1) AND listedAt = ? AND +fingerprint IS ?`,
+      rows: sightings.map(each => [
+        threadIdOf(each),
+        each.listedAt,
+        fingerprintOf(each),
+      ]),
+    },
+  ]);
+
+export const markRead = (history, seqs) =>
+  history.transact([
+    {
+      sql: 'UPDATE entries SET isUnread = 0 WHERE seq = ?',
+      rows: seqs.map(seq => [seq]),
+    },
+  ]);
+
+/** Dates back to `now` a batch of the entries hidden after it. True if there was any. */
+export const pullBack = async (history, now) => {
+  const seqs = await readSeqs(history, {hiddenFrom: now + 1}, BATCH_SIZE);
+  await history.transact([
+    {
+      sql: `UPDATE entries SET listedAt = MIN(listedAt, ?1), lag = ?1 - MIN(listedAt, ?1)
+        WHERE seq = ?2`,
+      rows: seqs.map(seq => [now, seq]),
+    },
+  ]);
+  return seqs.length > 0;
 };
 
-/**
- * Notes that snoozed notifications are showing again, so that the same words on
- * another day get a row of their own. Resolves to whether any was snoozed.
- */
-export const markReturned = async (history, keys) => {
-  const rows = await history.query(
-    `SELECT seq FROM entries
-      WHERE returnsAt IS NOT NULL AND notificationKey IN (${slotsFor(keys)})`,
-    keys,
+/** Rejects if a save would. */
+export const tryWriting = history =>
+  history.transact(
+    statementsOf([
+      'INSERT INTO ledgers VALUES (-1, 0, zeroblob(16000))',
+      'DELETE FROM ledgers WHERE id = -1',
+    ]),
   );
-  if (rows.length > 0) {
-    await history.transact([
-      {
-        sql: 'UPDATE entries SET returnsAt = NULL WHERE seq = ?',
-        rows: rows.map(({seq}) => [seq]),
-      },
-    ]);
-  }
-  return rows.length > 0;
-};

@@ -1,85 +1,63 @@
-import {STORAGE_FORMAT} from '../../Constants';
-import {createQueue} from '../Queue';
-import {PAIR_COLUMNS} from './Signatures';
-import {CREATE_TEXTS} from './Texts';
+import {BIT_COLUMNS} from './Signatures';
+import {BLANK} from './Texts';
 
-const CREATE = [
+/** The tables that hold entries, and nothing else. */
+export const ENTRY_TABLES = ['entries', 'timeline', 'origins', 'texts'];
+
+// An entry's other times are stored as their distance from `listedAt`, which is
+// mostly zero. `lag` is that of `hiddenAt`.
+export const CREATE_ENTRY_TABLES = [
   `CREATE TABLE entries (
     seq INTEGER PRIMARY KEY,
-    hiddenAt INTEGER NOT NULL,
-    postedAt INTEGER NOT NULL,
-    lastPostedAt INTEGER NOT NULL,
-    returnsAt INTEGER,
-    repeatCount INTEGER NOT NULL,
-    flags INTEGER NOT NULL,
+    slot INTEGER NOT NULL,
+    listedAt INTEGER NOT NULL,
+    lag INTEGER NOT NULL,
+    origin INTEGER NOT NULL,
+    app INTEGER NOT NULL,
+    thread INTEGER NOT NULL,
     reason INTEGER NOT NULL,
-    reasonDetail TEXT,
-    ruleId TEXT,
-    packageName TEXT NOT NULL,
-    appLabel TEXT NOT NULL,
-    notificationKey TEXT NOT NULL,
-    groupKey TEXT,
-    textSlot INTEGER NOT NULL,
-    fingerprint INTEGER NOT NULL,
-    ${PAIR_COLUMNS.map(column => `${column} INTEGER NOT NULL`)}
+    isUnread INTEGER NOT NULL,
+    size INTEGER NOT NULL,
+    flags INTEGER NOT NULL,
+    repeatCount INTEGER NOT NULL,
+    toFirstPost INTEGER NOT NULL,
+    toLastPost INTEGER NOT NULL,
+    toReturn INTEGER,
+    fingerprint INTEGER
   )`,
-  ...CREATE_TEXTS,
-  `CREATE INDEX byTime ON entries (hiddenAt, seq, ${PAIR_COLUMNS}, textSlot)`,
-  'CREATE INDEX byReason ON entries (reason, hiddenAt)',
-  'CREATE INDEX byApp ON entries (packageName, reason, hiddenAt)',
-  'CREATE INDEX byFingerprint ON entries (fingerprint)',
-  'CREATE INDEX byGroup ON entries (groupKey, lastPostedAt) WHERE groupKey IS NOT NULL',
-  'CREATE INDEX bySnooze ON entries (notificationKey) WHERE returnsAt IS NOT NULL',
-  `PRAGMA user_version = ${STORAGE_FORMAT}`,
+  `CREATE TABLE timeline (
+    listedAt INTEGER, lag INTEGER, seq INTEGER, slot INTEGER,
+    ${BIT_COLUMNS.map(column => `${column} INTEGER`)},
+    PRIMARY KEY (listedAt, lag, seq)
+  ) WITHOUT ROWID`,
+  `CREATE TABLE origins (
+    origin INTEGER PRIMARY KEY,
+    uses INTEGER NOT NULL,
+    app INTEGER NOT NULL,
+    thread INTEGER NOT NULL,
+    ruleId TEXT,
+    facts TEXT NOT NULL
+  )`,
+  'CREATE TABLE texts (slot INTEGER PRIMARY KEY, folded TEXT, words TEXT, shape)',
+  'CREATE INDEX byReason ON entries (reason, isUnread, listedAt, lag)',
+  'CREATE INDEX byThread ON entries (thread, isUnread, listedAt, lag)',
+  'CREATE INDEX byApp ON entries (app, reason, listedAt, lag)',
+  'CREATE INDEX byFingerprint ON entries (fingerprint) WHERE fingerprint IS NOT NULL',
+  `CREATE TRIGGER erase AFTER DELETE ON entries BEGIN
+    UPDATE texts SET ${BLANK} WHERE slot = OLD.slot;
+    DELETE FROM timeline
+      WHERE listedAt = OLD.listedAt AND lag = OLD.lag AND seq = OLD.seq;
+    UPDATE origins SET uses = uses - 1 WHERE origin = OLD.origin;
+    DELETE FROM origins WHERE origin = OLD.origin AND uses = 0;
+  END`,
+  `CREATE TRIGGER redate AFTER UPDATE OF listedAt, lag ON entries BEGIN
+    UPDATE timeline SET listedAt = NEW.listedAt, lag = NEW.lag
+      WHERE listedAt = OLD.listedAt AND lag = OLD.lag AND seq = OLD.seq;
+  END`,
 ];
 
-const prepare = async database => {
-  const [{user_version: format}] = await database.query(
-    'PRAGMA user_version',
-    [],
-  );
-  if (format === 0) {
-    await database.transact(CREATE.map(sql => ({sql, rows: [[]]})));
-  }
-  return {isNewer: format > STORAGE_FORMAT};
-};
-
-/**
- * The database as every history function takes it: with its tables made before
- * first use, and never touched if a newer version wrote it.
- */
-export const connectHistory = database => {
-  let opening = null;
-  const open = () => (opening ??= prepare(database));
-
-  const guard =
-    call =>
-    async (...args) => {
-      try {
-        return await call(await open(), ...args);
-      } catch (error) {
-        // The file may have been set aside and replaced by an empty one.
-        opening = null;
-        throw error;
-      }
-    };
-
-  const whenCurrent = call =>
-    guard(({isNewer}, ...args) => {
-      if (isNewer) {
-        throw new Error('The history is in a newer format');
-      }
-      return call(...args);
-    });
-
-  return {
-    /** Runs a job that reads and then writes, with no other such job between. */
-    inTurn: createQueue(),
-    isNewer: guard(({isNewer}) => isNewer),
-    query: whenCurrent((sql, values = []) => database.query(sql, values)),
-    transact: whenCurrent(statements =>
-      database.transact(statements.filter(({rows}) => rows.length > 0)),
-    ),
-    discardSetAside: () => database.discardSetAside(),
-  };
-};
+export const CREATE_TABLES = [
+  ...CREATE_ENTRY_TABLES,
+  'CREATE TABLE ledgers (id INTEGER PRIMARY KEY, storedAt INTEGER, marks TEXT)',
+  'CREATE TABLE holds (notificationKey TEXT PRIMARY KEY, heldUntil INTEGER, facts TEXT) WITHOUT ROWID',
+];

@@ -1,29 +1,42 @@
-const WORDS = 8;
-const GOLDEN_RATIO = 0x9e3779b1;
+import {mix} from '../../rules/Hashes';
 
-export const PAIR_COLUMNS = Array.from({length: WORDS}, (_, i) => `pairs${i}`);
+const PAIR_WORDS = 5;
+const TRIPLE_WORDS = 5;
+const SPACE = 32;
+
+export const BIT_COLUMNS = Array.from(
+  {length: 1 + PAIR_WORDS + TRIPLE_WORDS},
+  (_, i) => `bits${i}`,
+);
 
 /**
- * Sets one of 256 bits for each pair of neighbouring characters. A text can
- * hold a term only if it has all the term's bits, which rules out most rows
- * without reading them. Unlike a full-text index, it leaves no words behind.
+ * Sets a bit for each character of a folded text, and for each pair and triple
+ * within a word. A text can hold a term only if it has all the term's bits, which
+ * rules out most rows unread. Unlike a full-text index, it leaves no words behind.
  */
-export const pairBits = text => {
-  const words = new Array(WORDS).fill(0);
-  let pair = text.charCodeAt(0);
-  for (let i = 1; i < text.length; i += 1) {
-    pair = (pair << 16) | text.charCodeAt(i);
-    const bit = Math.imul(pair, GOLDEN_RATIO) >>> 24;
-    words[bit >> 5] |= 1 << bit;
+export const signatureOf = text => {
+  const words = new Array(BIT_COLUMNS.length).fill(0);
+  let last = 0;
+  let lastPair = 0;
+  for (let i = 0; i < text.length; i += 1) {
+    const code = text.charCodeAt(i);
+    if (code <= SPACE) {
+      last = 0;
+      lastPair = 0;
+      continue;
+    }
+    // A to Z have a bit each, so that digits and signs cannot pass for them.
+    words[0] |= 1 << (code > 64 ? code : 27 + (code % 6));
+    if (lastPair !== 0) {
+      const bit = (mix(lastPair ^ code) >>> 16) % (TRIPLE_WORDS * 32);
+      words[1 + PAIR_WORDS + (bit >> 5)] |= 1 << bit;
+    }
+    if (last !== 0) {
+      lastPair = mix((last << 16) | code) >>> 2;
+      const bit = (lastPair >>> 14) % (PAIR_WORDS * 32);
+      words[1 + (bit >> 5)] |= 1 << bit;
+    }
+    last = code;
   }
   return words;
-};
-
-/** A 32-bit FNV-1a hash, for finding an identity through a small index. */
-export const fingerprintOf = identity => {
-  let hash = 0x811c9dc5;
-  for (let i = 0; i < identity.length; i += 1) {
-    hash = Math.imul(hash ^ identity.charCodeAt(i), 0x01000193);
-  }
-  return hash;
 };

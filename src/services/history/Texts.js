@@ -1,67 +1,106 @@
+import {foldForSearch} from '../../rules/Search';
+import {BATCH_SIZE, once} from './Sql';
+
 // Secure delete wipes a deleted row, but not the stale copies that SQLite can
 // leave when it shifts rows between pages. It shifts none in a table that is
 // only appended to and blanked, so all that notifications say lives in one.
 
-const SPARE_BLANKS = 1000;
-const SWEEP_SIZE = 5000;
+// A blank keeps 24 bytes, less than any row has, so a page holds under 130.
+export const BLANK = 'folded = NULL, words = NULL, shape = zeroblob(24)';
 
-export const CREATE_TEXTS = [
-  'CREATE TABLE texts (slot INTEGER PRIMARY KEY, folded TEXT, content TEXT)',
-  'CREATE TABLE textCounts (lastSlot INTEGER, inUse INTEGER, blank INTEGER)',
-  'INSERT INTO textCounts VALUES (0, 0, 0)',
-  `CREATE TRIGGER blankText AFTER DELETE ON entries BEGIN
-    UPDATE texts SET folded = NULL, content = NULL WHERE slot = OLD.textSlot;
-    UPDATE textCounts SET inUse = inUse - 1, blank = blank + 1;
-  END`,
-];
+// Dropping a row can shift those on three pages. These must all be blanks.
+const MARGIN = 400;
 
-export const readTextCounts = async history =>
-  (await history.query('SELECT * FROM textCounts'))[0];
+export const LAST_SLOT = '(SELECT MAX(slot) FROM texts)';
 
-/** Statements that append `[slot, folded, content]` rows, from `lastSlot + 1`. */
-export const appendTexts = rows => [
-  {sql: 'INSERT INTO texts VALUES (?, ?, ?)', rows},
-  {
-    sql: 'UPDATE textCounts SET lastSlot = lastSlot + ?1, inUse = inUse + ?1',
-    rows: [[rows.length]],
-  },
-];
+// No stored text holds it, and no search term.
+const SEPARATOR = '\x1f';
+const PLAIN = /^[!-~]+( [!-~]+)*$/;
+const SMALL_LETTERS = /[a-z]+/g;
 
-/** An expression for one column of an entry's text. */
-export const textColumn = name =>
-  `(SELECT ${name} FROM texts WHERE slot = textSlot)`;
+const likeCanRead = (text, folded) =>
+  PLAIN.test(text) ||
+  text.trim().replace(SMALL_LETTERS, run => run.toUpperCase()) === folded;
 
-// The write-ahead log keeps old pages until it is emptied.
-export const wipeLog = history =>
-  history.query('PRAGMA wal_checkpoint(TRUNCATE)');
-
-/** Drops the blanks, then writes the file anew, since that shifts other rows. */
-export const rebuild = async history => {
-  const [{first, last}] = await history.query(
-    'SELECT (SELECT MIN(slot) FROM texts) AS first, (SELECT MAX(slot) FROM texts) AS last',
-  );
-  for (let slot = first; slot !== null && slot <= last; slot += SWEEP_SIZE) {
-    await history.transact([
-      {
-        sql: 'DELETE FROM texts WHERE slot >= ? AND slot < ? AND folded IS NULL',
-        rows: [[slot, slot + SWEEP_SIZE]],
-      },
-    ]);
-  }
-  await history.query('VACUUM');
-  await history.transact([
-    {
-      sql: 'UPDATE textCounts SET blank = 0',
-      rows: [[]],
-    },
+/**
+ * An entry's texts as a row: each distinct one in `words`, and their places in
+ * `shape`. `folded` is kept only where LIKE could not search the words.
+ */
+export const packTexts = (entry, key) => {
+  const words = [];
+  const place = text =>
+    text === null ? 0 : words.indexOf(text) + 1 || words.push(text);
+  const shape = JSON.stringify([
+    place(entry.appLabel),
+    place(entry.conversationTitle),
+    place(entry.title),
+    place(entry.text),
+    place(entry.bigText),
+    place(entry.subText),
+    entry.lines.map(place),
+    entry.messages.map(each => [
+      place(each.sender),
+      place(each.text),
+      each.sentAt,
+    ]),
+    entry.earlierTexts.map(place),
+    key,
   ]);
-  await wipeLog(history);
+  const folds = words.map(foldForSearch);
+  const searchable = folds.join(SEPARATOR);
+  const isReadable = words.every((text, i) => likeCanRead(text, folds[i]));
+  return {
+    searchable,
+    row: [isReadable ? null : searchable, words.join(SEPARATOR), shape],
+  };
 };
 
-/** Rebuilds once blanks outnumber texts, so the cost per deletion stays flat. */
-export const reclaimSpace = async history => {
-  const {inUse, blank} = await readTextCounts(history);
-  if (blank > inUse + SPARE_BLANKS) {
-    await rebuild(history);
+export const unpackTexts = ({words, shape}) => {
+  const texts = [null, ...words.split(SEPARATOR)];
+  const at = place => texts[place];
+  const [label, chat, title, text, big, sub, lines, messages, earlier, key] =
+    JSON.parse(shape);
+  return {
+    notificationKey: key,
+    appLabel: at(label),
+    conversationTitle: at(chat),
+    title: at(title),
+    text: at(text),
+    bigText: at(big),
+    subText: at(sub),
+    lines: lines.map(at),
+    messages: messages.map(([sender, said, sentAt]) => ({
+      sender: at(sender),
+      text: at(said),
+      sentAt,
+    })),
+    earlierTexts: earlier.map(at),
+  };
+};
+
+/** A statement after which new slots, and so new entries, are numbered past `last`. */
+export const skipSlots = last =>
+  once(
+    `INSERT INTO texts (slot) VALUES (MAX(?, IFNULL(${LAST_SLOT}, 0)) + 1)`,
+    last,
+  );
+
+/** Stands for all that has been saved so far: see `upTo` in HistoryFilter. */
+export const readLastSlot = async history =>
+  (await history.query(`SELECT IFNULL(${LAST_SLOT}, 0) AS slot`))[0].slot;
+
+/** Drops a batch of the oldest blanks, freeing their pages. True if more may go. */
+export const dropBlanks = async history => {
+  const oldest = await history.query(
+    `SELECT slot, words IS NULL AS isBlank FROM texts
+      ORDER BY slot LIMIT ${BATCH_SIZE + MARGIN}`,
+  );
+  const firstText = oldest.findIndex(row => !row.isBlank);
+  const spare = (firstText === -1 ? oldest.length : firstText) - MARGIN;
+  if (spare > 0) {
+    await history.transact([
+      once('DELETE FROM texts WHERE slot < ?', oldest[spare].slot),
+    ]);
   }
+  return spare === BATCH_SIZE;
 };
