@@ -1,20 +1,14 @@
-const CACHED_STATEMENTS = 25;
-const MAX_BOUND_VALUES = 999;
+import {speakSql} from './Sqlite';
 
-/** Real SQLite through sql.js, with Android's statement cache and limit. */
-export const createDatabase = (SQL, bytes) => {
+const CACHED_STATEMENTS = 25;
+
+const openFile = (SQL, bytes) => {
   const sqlite = new SQL.Database(bytes);
   const statements = new Map();
-  const connect = () => {
-    statements.clear();
-    sqlite.run('PRAGMA secure_delete = ON');
-  };
-  connect();
+  let isSetUp = false;
 
-  const prepare = (sql, values = []) => {
-    if (values.length > MAX_BOUND_VALUES) {
-      throw new Error('too many SQL variables');
-    }
+  const prepare = sql => {
+    isSetUp ||= Boolean(sqlite.run('PRAGMA secure_delete = ON'));
     const statement = statements.get(sql) ?? sqlite.prepare(sql);
     statements.delete(sql);
     statements.set(sql, statement);
@@ -27,36 +21,58 @@ export const createDatabase = (SQL, bytes) => {
   };
 
   return {
-    query: (sql, values) => {
-      const statement = prepare(sql, values);
-      const rows = [];
-      statement.bind(values);
-      while (statement.step()) {
-        rows.push(statement.getAsObject());
-      }
-      return rows;
-    },
-    transact: list => {
-      prepare('BEGIN').run();
-      try {
-        list.forEach(({sql, rows}) => {
-          const statement = prepare(sql, rows[0]);
-          rows.forEach(values => statement.run(values));
-        });
-        prepare('COMMIT').run();
-      } catch (error) {
-        sqlite.run('ROLLBACK');
-        throw error;
-      }
-    },
-    // A database in memory is never set aside.
-    discardSetAside: () => {},
-    /** The file's bytes. sql.js reopens the connection to get them. */
+    ...speakSql({
+      all: (sql, values) => {
+        const statement = prepare(sql);
+        const rows = [];
+        statement.bind(values);
+        while (statement.step()) {
+          rows.push(statement.getAsObject());
+        }
+        statement.reset();
+        return rows;
+      },
+      runEach: (sql, rows) => {
+        const statement = prepare(sql);
+        rows.forEach(values => statement.run(values));
+      },
+    }),
+    // sql.js reopens the connection to get the bytes.
     exportFile: () => {
-      const file = sqlite.export();
-      connect();
-      return file;
+      statements.clear();
+      isSetUp = false;
+      return sqlite.export();
     },
     close: () => sqlite.close(),
+  };
+};
+
+/** Real SQLite in memory, through sql.js, with Android's statement cache. */
+export const createDatabase = (SQL, bytes) => {
+  let file = openFile(SQL, bytes);
+  const setAside = [];
+  const discardSetAside = () =>
+    setAside.splice(0).forEach(each => each.close());
+  return {
+    query: (sql, values) => file.query(sql, values),
+    transact: statements => file.transact(statements),
+    setAside: () => {
+      setAside.push(file);
+      file = openFile(SQL);
+    },
+    listSetAside: () => Object.keys(setAside).reverse(),
+    querySetAside: (name, sql, values) => setAside[name].query(sql, values),
+    discardSetAside,
+    exportFile: () => file.exportFile(),
+    /** The bytes of every file, set aside or not. */
+    exportAll: () => [file, ...setAside].map(each => each.exportFile()),
+    importFile: other => {
+      file.close();
+      file = openFile(SQL, other);
+    },
+    close: () => {
+      discardSetAside();
+      file.close();
+    },
   };
 };

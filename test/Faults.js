@@ -22,3 +22,16 @@ export const dieAfter = ({faults}, calls) => {
 export class StagedFailure extends Error {
   code = 'StagedFailure';
 }
+
+const PAGE = 4096;
+
+/** Fills with zeros the first page of the database that holds this text. */
+export const damagePage = (database, text) => {
+  const asText = bytes => new TextDecoder('latin1').decode(bytes);
+  const file = Uint8Array.from(database.exportFile());
+  const at = asText(file).indexOf(asText(new TextEncoder().encode(text)));
+  if (at === -1) {
+    throw new Error(`no page holds "${text}"`);
+  }
+  database.importFile(file.fill(0, at - (at % PAGE), at - (at % PAGE) + PAGE));
+};

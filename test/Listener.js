@@ -1,10 +1,17 @@
-import {OPENED} from '../src/Constants';
+import {OPENED, SIGNAL} from '../src/Constants';
 import {StagedFailure} from './Faults';
 
 const REMEMBERED_CONVERSATIONS = 500;
 
 /** A listener as unkind as Android's. */
-export const createListener = ({state, clock, queue, connect}) => {
+export const createListener = ({
+  state,
+  clock,
+  shade,
+  process,
+  faults,
+  rebind,
+}) => {
   const conversations = new Set();
 
   const remember = ({key, postedAt}) => {
@@ -14,32 +21,23 @@ export const createListener = ({state, clock, queue, connect}) => {
     }
   };
 
-  const inGroups = groupKeys =>
-    [...state.shade.values()].filter(
-      ({groupKey}) => !groupKeys || groupKeys.includes(groupKey),
-    );
-
-  const remove = (key, postedAt, returnsAt) => {
+  // The check and the removal are two calls to Android, and a post can land between.
+  const remove = (key, postedAt, request) => {
     const shown = state.shade.get(key);
     if (shown?.postedAt !== postedAt) {
       return true;
     }
-    const family =
-      shown.isGroupSummary && shown.groupKey
-        ? inGroups([shown.groupKey]).filter(
-            ({packageName}) => packageName === shown.packageName,
-          )
-        : [shown];
-    family
-      .filter(event => returnsAt || !event.isOngoing)
-      .forEach(event => {
-        remember(event);
-        state.shade.delete(event.key);
-        if (returnsAt) {
-          state.snoozed.set(event.key, {event, returnsAt});
-        }
-      });
-    return !state.shade.has(key);
+    if (shade.childrenOf(shown).length > 0) {
+      return false;
+    }
+    remember(shown);
+    const late = faults.duringCancel && shade.post(faults.duringCancel, false);
+    faults.duringCancel = null;
+    request(state.shade.get(key));
+    if (late && state.shade.has(late.key)) {
+      process.signal({type: SIGNAL.POSTED, at: clock.now(), event: late});
+    }
+    return state.shade.get(key)?.postedAt !== postedAt;
   };
 
   const whileConnected =
@@ -51,16 +49,18 @@ export const createListener = ({state, clock, queue, connect}) => {
       return call(...args);
     };
 
-  const findTarget = (key, postedAt, packageName) => {
+  const findTarget = (key, postedAt, packageName, profile) => {
+    const app = state.apps.find(each => each.packageName === packageName);
     if (state.uninstalled.includes(packageName)) {
       return OPENED.UNINSTALLED;
     }
     if (conversations.has(`${postedAt} ${key}`)) {
       return OPENED.CONVERSATION;
     }
-    return state.apps.some(app => app.packageName === packageName)
-      ? OPENED.APP
-      : OPENED.NO_SCREEN;
+    if (profile !== null) {
+      return app?.profiles?.includes(profile) ? OPENED.APP : OPENED.NO_COPY;
+    }
+    return app ? OPENED.APP : OPENED.NO_SCREEN;
   };
 
   return {
@@ -69,7 +69,7 @@ export const createListener = ({state, clock, queue, connect}) => {
     openAccessSettings: () => {
       state.opened = {screen: 'access'};
     },
-    reconnect: connect,
+    reconnect: rebind,
     getLaunchableApps: () =>
       state.apps
         .filter(app => !state.uninstalled.includes(app.packageName))
@@ -78,25 +78,36 @@ export const createListener = ({state, clock, queue, connect}) => {
           label,
           icon,
         })),
-    takeSignals: limit => queue.splice(0, limit),
-    getActiveNotifications: whileConnected(inGroups),
+    takeSignals: limit => process.takeSignals(limit),
+    wakeAt: dueAt => {
+      process.wakes.push(dueAt);
+    },
+    getActiveNotifications: whileConnected(groupKeys =>
+      [...state.shade.values()].filter(
+        ({groupKey}) => !groupKeys || groupKeys.includes(groupKey),
+      ),
+    ),
     cancelNotification: whileConnected((key, postedAt) =>
-      remove(key, postedAt),
+      remove(key, postedAt, shade.cancel),
     ),
     snoozeNotification: whileConnected((key, postedAt, duration) =>
-      remove(key, postedAt, clock.now() + duration),
+      remove(key, postedAt, shown =>
+        shade.snooze(shown, clock.now() + duration),
+      ),
     ),
-    // The deadline is ignored, so that tests see the app release the mute.
-    muteSounds: () => {
-      state.isMuted = state.isConnected;
+    muteSounds: (from, until) => {
+      state.mute = state.isConnected ? {from, until} : null;
     },
     unmuteSounds: () => {
-      state.isMuted = false;
+      state.mute = null;
     },
-    openNotification: (key, postedAt, packageName) => {
-      const screen = findTarget(key, postedAt, packageName);
+    hushSounds: duration => {
+      state.hushedUntil = state.isConnected ? clock.now() + duration : 0;
+    },
+    openNotification: (key, postedAt, packageName, profile) => {
+      const screen = findTarget(key, postedAt, packageName, profile);
       if (screen === OPENED.CONVERSATION || screen === OPENED.APP) {
-        state.opened = {screen, packageName};
+        state.opened = {screen, packageName, profile};
       }
       return screen;
     },

@@ -3,9 +3,10 @@ import {createClock} from './Clock';
 import {createFiles} from './Files';
 import {createKeyValue} from './KeyValue';
 import {createListener} from './Listener';
-import {createEvent} from './PhoneState';
+import {createLock} from './Lock';
 import {createProcess} from './Process';
 import {createReminder} from './Reminder';
+import {createShade} from './Shade';
 import {createSystem} from './System';
 
 /**
@@ -19,99 +20,121 @@ export const createPhone = ({
   database,
   keyValue = createKeyValue(),
   files = createFiles(state),
+  lock = createLock({state}),
   timeSource = () => 0,
   onError,
 }) => {
+  const faults = {
+    failing: new Set(),
+    before: null,
+    diesAfter: null,
+    duringCancel: null,
+  };
   const reported = [];
-  const faults = {failing: new Set(), before: null, diesAfter: null};
   const watchers = new Set();
   const clock = createClock(state, timeSource, faults);
   let process;
   let store;
 
   const report = (name, args) => watchers.forEach(watch => watch(name, args));
-  const run = action => process.track(store.dispatch(action));
-
-  const signal = (type, details) => {
-    const own = process;
-    own.queue.push({type, at: clock.now(), ...details});
-    if (!own.isTaskDue) {
-      own.isTaskDue = true;
-      own.track(
-        Promise.resolve().then(() => {
-          own.isTaskDue = false;
-          return own === process && store.dispatch(handleSignals());
-        }),
-      );
-    }
-  };
+  const signal = (type, details) =>
+    process.signal({type, at: clock.now(), ...details});
+  const tell = (type, details) => state.isConnected && signal(type, details);
+  const shade = createShade({state, clock, tell});
 
   const connect = () => {
+    state.staysUnbound = false;
     if (state.isAccessGranted) {
       state.isConnected = true;
       signal(SIGNAL.CONNECTED);
     }
   };
 
+  const unbind = () =>
+    Object.assign(state, {isConnected: false, mute: null, hushedUntil: 0});
+
   const disconnect = () => {
-    Object.assign(state, {isConnected: false, isMuted: false});
+    unbind().staysUnbound = true;
     signal(SIGNAL.DISCONNECTED);
   };
 
-  const restart = () => {
+  const start = isBound => {
     process?.kill();
-    process = createProcess({faults, onCall: report, onDeath: restart});
-    const {expose, listen, queue} = process;
+    unbind();
+    process = createProcess({
+      faults,
+      onCall: report,
+      onDeath: () => start(true),
+      runTask: () => store.dispatch(handleSignals()),
+    });
+    const {expose, listen} = process;
+    const rebind = () => {
+      if (!state.staysUnbound) {
+        connect();
+      }
+    };
     store = createStore({
       clock,
       errors: {report: onError ?? (error => reported.push(error))},
       listener: expose(
         'listener',
-        createListener({state, clock, queue, connect}),
+        createListener({state, clock, shade, process, faults, rebind}),
       ),
       reminder: expose('reminder', createReminder({state, listen})),
       system: expose('system', createSystem({state, listen})),
       database: expose('database', database),
       keyValue: expose('keyValue', keyValue),
       files: expose('files', files),
+      lock: expose('lock', lock),
     });
-    connect();
+    if (isBound) {
+      connect();
+    }
     report('restart');
   };
 
-  const deliver = event => {
-    if (state.isConnected) {
-      signal(SIGNAL.POSTED, {event});
-    }
+  const wakeUpTo = instant => {
+    const due = process.wakes.filter(dueAt => dueAt <= instant);
+    process.wakes = process.wakes.filter(dueAt => dueAt > instant);
+    due.forEach(dueAt => signal(SIGNAL.WOKEN, {dueAt}));
   };
 
-  const show = event => {
-    state.snoozed.delete(event.key);
-    state.shade.set(event.key, event);
-    deliver(event);
-    return event;
-  };
-
-  /** Fires what has come due: snoozed notifications and the alarm. */
-  const tick = () => {
-    const now = clock.now();
-    [...state.snoozed.values()]
-      .filter(({returnsAt}) => returnsAt <= now)
-      .forEach(({event}) => show({...event, postedAt: now}));
+  const ringAlarm = () => {
     const {reminder} = state;
-    if (reminder.alarmAt !== null && reminder.alarmAt <= now) {
+    if (reminder.alarmAt !== null && reminder.alarmAt <= clock.now()) {
       Object.assign(reminder, {alarmAt: null, isShowing: reminder.isAllowed});
       signal(SIGNAL.ALARM);
     }
   };
 
+  /** Fires what has come due: snoozed notifications, the alarm and wake-ups. */
+  const tick = () => {
+    shade.returnDue();
+    ringAlarm();
+    wakeUpTo(clock.now());
+  };
+
+  const finishWork = async () => {
+    while (process.tasks.size > 0) {
+      await Promise.all([...process.tasks.keys()]);
+    }
+    if (reported.length > 0) {
+      throw reported.splice(0)[0];
+    }
+  };
+
+  // Time passing looks like a clock set forward, so only a step back is announced.
   const changeClock = fields => {
+    const before = clock.now();
     Object.assign(state, fields);
+    if (clock.now() < before) {
+      signal(SIGNAL.CLOCK_SET);
+    }
     tick();
     process.emit('clock');
   };
 
-  restart();
+  start(true);
 
   return {
     state,
@@ -128,31 +151,35 @@ export const createPhone = ({
         watchers.delete(watcher);
       };
     },
-    run,
+    run: action => process.track(store.dispatch(action)),
+    /** Waits for the work that is under way. */
+    finishWork,
+    /** The same, and for the wake-ups that it asks for, though the clock stays still. */
     settle: async () => {
-      while (process.tasks.size > 0) {
-        await Promise.all([...process.tasks.keys()]);
-      }
-      if (reported.length > 0) {
-        throw reported.splice(0)[0];
-      }
+      do {
+        await finishWork();
+        ringAlarm();
+        wakeUpTo(Infinity);
+      } while (process.tasks.size > 0);
     },
     tick,
     signal,
-    deliver,
-    post: fields => {
-      state.clockShift += 1;
-      const {packageName} = fields;
-      const installed = state.apps.find(app => app.packageName === packageName);
-      const appLabel = installed?.label ?? packageName;
-      return show(createEvent({appLabel, ...fields, postedAt: clock.now()}));
+    deliver: event => tell(SIGNAL.POSTED, {event}),
+    post: fields => shade.post(fields),
+    dismiss: shade.dismiss,
+    isMuted: () => {
+      const now = clock.now();
+      const {from = Infinity, until} = state.mute ?? {};
+      return (
+        now < state.hushedUntil || (from <= now && now < (until ?? Infinity))
+      );
     },
-    dismiss: key => state.shade.delete(key),
     setTime: instant => changeClock({clockShift: instant - timeSource()}),
     setZone: zone => changeClock({zone}),
     setUses24Hours: uses24Hours => changeClock({uses24Hours}),
     connect,
     disconnect,
+    dropListener: unbind,
     grantAccess: () => {
       state.isAccessGranted = true;
       connect();
@@ -162,14 +189,8 @@ export const createPhone = ({
       disconnect();
     },
     uninstall: packageName => {
-      const isOthers = event => event.packageName !== packageName;
       state.uninstalled.push(packageName);
-      state.shade = new Map(
-        [...state.shade].filter(([, event]) => isOthers(event)),
-      );
-      state.snoozed = new Map(
-        [...state.snoozed].filter(([, {event}]) => isOthers(event)),
-      );
+      shade.dropApp(packageName);
       signal(SIGNAL.UNINSTALLED, {packageName});
     },
     setInFront: isInFront => process.emit('foreground', isInFront),
@@ -179,13 +200,18 @@ export const createPhone = ({
       state.reminder.isShowing = false;
       process.emit('reminderOpened');
     },
-    killApp: restart,
-    reboot: () => {
-      state.shade.clear();
+    killApp: () => start(true),
+    /** Android can leave the listener unbound after an update. */
+    updateApp: () => {
+      start(false);
+      signal(SIGNAL.UPDATED);
+    },
+    reboot: ({offFor = 0, isBound = true} = {}) => {
+      shade.dropAll();
       Object.assign(state.reminder, {alarmAt: null, isShowing: false});
-      state.isMuted = false;
-      restart();
-      signal(SIGNAL.BOOTED);
+      state.clockShift += offFor;
+      start(isBound);
+      signal(SIGNAL.BOOTED, {bootedAt: clock.now()});
     },
   };
 };

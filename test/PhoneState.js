@@ -3,14 +3,24 @@ export const createPhoneState = overrides => ({
   clockShift: 0,
   zone: 'UTC',
   uses24Hours: true,
-  /** The launchable apps: `{packageName, label, icon}`. */
+  /** The launchable apps: `{packageName, label, icon, profiles}`. */
   apps: [],
   uninstalled: [],
   isAccessGranted: false,
   isConnected: false,
+  /** Whether it ignores the app's requests for a rebind. */
+  staysUnbound: false,
   shade: new Map(),
   snoozed: new Map(),
-  isMuted: false,
+  /** The Focus mute's `{from, until}`. */
+  mute: null,
+  hushedUntil: 0,
+  lock: {
+    hasScreenLock: true,
+    isOwnerThere: true,
+    isRecentsBlank: false,
+    timesAsked: 0,
+  },
   tile: {isRunning: false, endsAt: null},
   reminder: {alarmAt: null, isAllowed: true, isShowing: false, timesAsked: 0},
   /** The screen outside Feltbell that it last opened. */
@@ -29,12 +39,19 @@ export const createEvent = fields => ({
   subText: null,
   lines: [],
   messages: [],
+  conversationId: null,
+  conversationTitle: null,
+  channelId: null,
+  channelName: null,
+  profile: null,
   category: null,
   groupKey: null,
   isGroupSummary: false,
   isOngoing: false,
   hasProgress: false,
   isFullScreen: false,
+  isInsistent: false,
+  overridesDnd: false,
   isRedacted: false,
   ...fields,
 });

@@ -11,10 +11,13 @@ const never = () => new Promise(() => {});
  * return a promise that holds a call up, and `faults.diesAfter` is asked once a
  * call has taken effect.
  */
-export const createProcess = ({faults, onCall, onDeath}) => {
+export const createProcess = ({faults, onCall, onDeath, runTask}) => {
   const subscribers = new Set();
   const tasks = new Map();
+  const queue = [];
   let isAlive = true;
+  let isTaskRunning = false;
+  let hasQueueChanged = false;
 
   const stage =
     (name, call) =>
@@ -35,8 +38,41 @@ export const createProcess = ({faults, onCall, onDeath}) => {
       return isAlive ? result : never();
     };
 
+  /** Settles with `work`, or with nothing if the process dies first. */
+  const track = work => {
+    let abandon;
+    const task = new Promise((resolve, reject) => {
+      abandon = resolve;
+      Promise.resolve(work).then(resolve, reject);
+    }).finally(() => tasks.delete(task));
+    tasks.set(task, abandon);
+    return task;
+  };
+
+  // One headless task at a time, and another only if the last touched the queue.
+  const runTasks = async () => {
+    isTaskRunning = true;
+    await null;
+    while (isAlive && hasQueueChanged && queue.length > 0) {
+      hasQueueChanged = false;
+      await runTask();
+    }
+    isTaskRunning = false;
+  };
+
   return {
-    queue: [],
+    wakes: [],
+    signal: signal => {
+      queue.push(signal);
+      hasQueueChanged = true;
+      if (!isTaskRunning) {
+        track(runTasks());
+      }
+    },
+    takeSignals: limit => {
+      hasQueueChanged = true;
+      return queue.splice(0, limit);
+    },
     tasks,
     expose: (service, methods) =>
       Object.fromEntries(
@@ -56,16 +92,7 @@ export const createProcess = ({faults, onCall, onDeath}) => {
       [...subscribers]
         .filter(subscriber => subscriber.topic === topic)
         .forEach(({callback}) => callback(value)),
-    /** Settles with `work`, or with nothing if the process dies first. */
-    track: work => {
-      let abandon;
-      const task = new Promise((resolve, reject) => {
-        abandon = resolve;
-        Promise.resolve(work).then(resolve, reject);
-      }).finally(() => tasks.delete(task));
-      tasks.set(task, abandon);
-      return task;
-    },
+    track,
     kill: () => {
       isAlive = false;
       tasks.forEach(abandon => abandon());

@@ -1,6 +1,6 @@
 export const createSystem = ({state, listen}) => {
-  const open = screen => packageName => {
-    state.opened = {screen, packageName};
+  const open = screen => (packageName, channelId, conversationId) => {
+    state.opened = {screen, packageName, channelId, conversationId};
   };
   return {
     onForegroundChange: listen('foreground'),

@@ -5,6 +5,7 @@ import {createDatabase} from '../../test/Database';
 import {createFiles} from '../../test/Files';
 import {createKeyValue} from '../../test/KeyValue';
 import {createListener} from '../../test/Listener';
+import {createLock} from '../../test/Lock';
 import {createReminder} from '../../test/Reminder';
 import {createSystem} from '../../test/System';
 import {capture, readSources, textOf} from './contract/Sources';
@@ -25,10 +26,11 @@ const STAND_INS = {
   keyValue: createKeyValue,
   clock: createClock,
   files: createFiles,
+  lock: () => createLock({}),
   errors: () => ({report: null}),
   database: async () => createDatabase(await initSqlJs()),
 };
-const ONLY_FOR_TESTS = ['exportFile', 'close'];
+const ONLY_FOR_TESTS = ['exportFile', 'exportAll', 'importFile', 'close'];
 
 describe('the adapter, the stand-in and the interface', () => {
   const interfaces = textOf(readSources(), 'services/Device.js');
@@ -59,13 +61,13 @@ test.each([
   ['listener', 'getActiveNotifications', [null]],
   ['listener', 'getActiveNotifications', [['group']]],
   ['listener', 'snoozeNotification', ['key', 1000, 60000]],
-  ['listener', 'muteSounds', [null]],
-  ['listener', 'openNotification', ['key', 1000, 'com.chat']],
+  ['listener', 'muteSounds', [0, null]],
+  ['listener', 'openNotification', ['key', 1000, 'com.chat', '10']],
   ['reminder', 'schedule', [1000]],
   ['files', 'saveText', ['rules.json', '{}']],
   ['files', 'openText', [1024]],
   ['system', 'setFocusTile', [true, 1000]],
-  ['system', 'openNotificationSettings', ['com.chat']],
+  ['system', 'openNotificationSettings', ['com.chat', 'groups', null]],
 ])('%s.%s passes on %j and the answer', async (service, method, values) => {
   script[method] = (...received) => ({received});
 

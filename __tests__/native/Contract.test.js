@@ -45,7 +45,9 @@ const MISTAKES = {
   ],
   'Event.kt': [
     ['"text" to content?.text,', '', 'event field text is only in JavaScript'],
-    ['"sender"', '"from"', 'event field [].from is only in Kotlin'],
+  ],
+  'ChatMessage.kt': [
+    ['"sender"', '"from"', 'message field from is only in Kotlin'],
   ],
   'ShadeListener.kt': [
     ['"event"', '"post"', 'signal field post is only in Kotlin'],

@@ -43,11 +43,13 @@ export const installModules = script =>
 export const installStorage = keyValue => {
   NativeModules.RNAsyncStorage = {
     getValues: async (database, keys) =>
-      Object.entries(keyValue.getMany(keys)).map(([key, value]) => ({
+      Object.entries(await keyValue.getMany(keys)).map(([key, value]) => ({
         key,
         value,
       })),
     setValues: async (database, entries) =>
-      entries.forEach(({key, value}) => keyValue.setMany({[key]: value})),
+      keyValue.setMany(
+        Object.fromEntries(entries.map(({key, value}) => [key, value])),
+      ),
   };
 };

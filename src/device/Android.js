@@ -4,6 +4,7 @@ import {errors} from './Errors';
 import {files} from './Files';
 import {keyValue} from './KeyValue';
 import {listener} from './Listener';
+import {lock} from './Lock';
 import {reminder} from './Reminder';
 import {system} from './System';
 
@@ -16,5 +17,6 @@ export const device = {
   clock,
   files,
   system,
+  lock,
   errors,
 };

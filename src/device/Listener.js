@@ -9,14 +9,16 @@ export const listener = {
   reconnect: () => FeltbellListener.reconnect(),
   getLaunchableApps: () => FeltbellApps.getLaunchableApps(),
   takeSignals: limit => FeltbellListener.takeSignals(limit),
+  wakeAt: dueAt => FeltbellListener.wakeAt(dueAt),
   getActiveNotifications: (groupKeys = null) =>
     FeltbellListener.getActiveNotifications(groupKeys),
   cancelNotification: (key, postedAt) =>
     FeltbellListener.cancelNotification(key, postedAt),
   snoozeNotification: (key, postedAt, duration) =>
     FeltbellListener.snoozeNotification(key, postedAt, duration),
-  muteSounds: (until = null) => FeltbellListener.muteSounds(until),
+  muteSounds: (from, until) => FeltbellListener.muteSounds(from, until),
   unmuteSounds: () => FeltbellListener.unmuteSounds(),
-  openNotification: (key, postedAt, packageName) =>
-    FeltbellApps.openNotification(key, postedAt, packageName),
+  hushSounds: duration => FeltbellListener.hushSounds(duration),
+  openNotification: (key, postedAt, packageName, profile) =>
+    FeltbellApps.openNotification(key, postedAt, packageName, profile),
 };

@@ -14,6 +14,7 @@ export const reminder = {
       );
     }
   },
+  isAllowed: () => FeltbellReminder.isAllowed(),
   schedule: endsAt => FeltbellReminder.schedule(endsAt),
   cancel: () => FeltbellReminder.cancel(),
   onOpened: callback => {

@@ -37,8 +37,12 @@ export const system = {
     Appearance.setColorScheme(theme === THEME.SYSTEM ? 'unspecified' : theme),
   setFocusTile: (isRunning, endsAt = null) =>
     FeltbellSystem.setFocusTile(isRunning, endsAt),
-  openNotificationSettings: packageName =>
-    FeltbellSystem.openNotificationSettings(packageName),
+  openNotificationSettings: (packageName, channelId, conversationId) =>
+    FeltbellSystem.openNotificationSettings(
+      packageName,
+      channelId,
+      conversationId,
+    ),
   openAppInfo: () => FeltbellSystem.openAppInfo(),
   openBatterySettings: () => FeltbellSystem.openBatterySettings(),
   copyText: text => FeltbellSystem.copyText(text),

@@ -63,21 +63,19 @@ const compareFields = sources => {
       textOf(sources, 'services/Device.js'),
       new RegExp(`@typedef {object} ${name}\\n(.*?)\\*/`, 'gs'),
     );
-  const fieldsOf = name => [
-    ...capture(typeOf(name), /@property {.*} \[?(\w+)/g),
-    ...capture(typeOf(name), /(\w+): \?string/g).map(field => `[].${field}`),
-  ];
-  const event = textOf(sources, 'Event.kt');
-  const message = capture(event, /\{ mapOf\((.*)\) \}/g);
+  const fieldsOf = name => capture(typeOf(name), /@property {.*} \[?(\w+)/g);
+  const keysIn = file => capture(textOf(sources, file), MAP_KEY);
   const signals = capture(
     textsOf(sources, '.kt'),
     /(?:val signal = |signals\.add\()(.*)/g,
   );
   return [
-    ...compare('event field', fieldsOf('NotificationEvent'), [
-      ...capture(event, /^ +"(\w+)" to /gm),
-      ...capture(message, MAP_KEY).map(field => `[].${field}`),
-    ]),
+    ...compare(
+      'event field',
+      fieldsOf('NotificationEvent'),
+      keysIn('Event.kt'),
+    ),
+    ...compare('message field', fieldsOf('Message'), keysIn('ChatMessage.kt')),
     ...compare('signal field', fieldsOf('Signal'), capture(signals, MAP_KEY)),
   ];
 };
@@ -107,6 +105,7 @@ export const findDisagreements = sources => {
     ...compareNames(sources, calls),
     ...compareFields(sources),
     ...compareEnum(sources, 'SIGNAL', 'SignalType.kt'),
+    ...compareEnum(sources, 'REMOVAL', 'Removal.kt'),
     ...compareEnum(sources, 'OPENED', 'Opened.kt'),
   ];
 };

@@ -7,4 +7,5 @@
     <string name="tile_off">Off</string>
     <string name="tile_until">Until %1$s</string>
     <string name="tile_until_stopped">Until stopped</string>
+    <string name="unlock_title">Unlock History</string>
 </resources>
