@@ -1,4 +1,15 @@
-import {after, BLOCK_CHAT, NIGHT, post, setMode, story} from '../support/Story';
+import {findStored} from '../../dev/replay/Look';
+import {HOUR} from '../../src/Constants';
+import {
+  after,
+  BLOCK_CHAT,
+  KILL,
+  NIGHT,
+  post,
+  setMode,
+  START,
+  story,
+} from '../support/Story';
 
 const SALE = {keyword: {text: 'sale'}};
 const child = (key, text, fields) =>
@@ -11,13 +22,13 @@ test.each([
     'an old lone summary that no rule hides',
     [SALE, summary('Rent'), after(60000), child('a', 'sale')],
     [],
-    ['Rent', 'sale'],
+    ['sale', 'Rent'],
   ],
   [
     'an old lone summary that Focus now hides',
     [summary('Rent'), after(60000), {focus: 25}, child('a', 'Hi')],
     [],
-    ['Rent', 'Hi'],
+    ['Hi', 'Rent'],
   ],
   [
     'a summary that a pause let through',
@@ -40,7 +51,7 @@ test.each([
       child('a', 'sale'),
       summary('1 new'),
       {phone: 'heal'},
-      {phone: 'openApp'},
+      after(HOUR),
     ],
     [],
     ['sale'],
@@ -179,4 +190,50 @@ test('a group is brought back whole', async () => {
   await phone.play({at: '2027-01-06T07:00Z'});
   expect(phone.shade()).toEqual(['a', 's']);
   expect(await phone.texts()).toEqual(['Hi']);
+});
+
+test('no summary is cancelled in its first second', async () => {
+  const phone = await story([SALE]);
+  phone.post(summary('sale').post);
+  phone.setTime(START + 1000);
+  await phone.finishWork();
+  expect(phone.shade()).toEqual(['s']);
+  await phone.play(child('a', 'Interview'));
+  expect([phone.shade(), await phone.texts()]).toEqual([['s', 'a'], []]);
+});
+
+describe('a summary’s lines', () => {
+  const GYM = child('a', 'New classes start on Monday', {title: 'Gym'});
+  const INBOX = summary('2 new', {
+    lines: ['Gym: New classes start on Mon…', 'Landlord  Notice'],
+  });
+
+  test.each([
+    ['after its child', [GYM, INBOX]],
+    ['before its child', [INBOX, GYM]],
+    ['before its child and a kill', [INBOX, KILL, GYM]],
+    ['hours after its child', [GYM, after(3 * HOUR), KILL, INBOX]],
+    ['again hours later', [GYM, INBOX, after(3 * HOUR), KILL, INBOX]],
+  ])(
+    'posted %s, only the one that no child had is saved, once',
+    async (name, steps) => {
+      const phone = await story([BLOCK_CHAT, ...steps]);
+      const entries = await phone.entries();
+      expect([phone.shade(), entries.length]).toEqual([[], 2]);
+      expect(entries.flatMap(entry => entry.lines)).toEqual([
+        'Landlord  Notice',
+      ]);
+    },
+  );
+
+  test('that of a child which was let through is not stored', async () => {
+    const phone = await story([
+      SALE,
+      GYM,
+      {dismiss: 'a'},
+      child('b', 'sale'),
+      INBOX,
+    ]);
+    expect(findStored(phone, ['Gym', 'Landlord'])).toEqual(['Landlord']);
+  });
 });

@@ -1,16 +1,19 @@
 import {readFileSync} from 'node:fs';
 import {DAY} from '../../src/Constants';
+import {setModes} from '../../src/store/edits/AppEdits';
 import {
   exportRules,
   importRules,
   previewImport,
 } from '../../src/store/edits/Transfer';
+import {selectAppsByPackage} from '../../src/store/phone/Apps';
+import {describeChanges} from '../../src/wording/Import';
 import {fail, SETTINGS_WRITES} from '../../test/Faults';
-import {after, BLOCK_CHAT, NIGHT, post, story} from '../support/Story';
+import {after, BLOCK_CHAT, KILL, NIGHT, post, story} from '../support/Story';
 
 const rulesOf = phone => {
-  const {settings, appRules, schedules, keywords} = phone.saved();
-  return {settings, appRules, schedules, keywords};
+  const {settings, appRules, parts, schedules, keywords} = phone.saved();
+  return {settings, appRules, parts, schedules, keywords};
 };
 
 const pick = (phone, text) => {
@@ -26,6 +29,26 @@ beforeAll(async () => {
     {schedule: {...NIGHT, bringBack: true}},
     {rule: {packageName: 'app.mail', mode: 'quiet_only', schedules: ['Night']}},
     {keyword: {text: 'скидка', wholeWord: true, packages: ['app.chat']}},
+    {
+      part: {
+        packageName: 'app.chat',
+        kind: 'chat',
+        id: 'c',
+        label: 'Crew',
+        mode: 'block',
+      },
+    },
+    {
+      part: {
+        packageName: 'app.chat',
+        kind: 'chat',
+        id: 'd',
+        profile: null,
+        label: 'Home',
+        mode: 'priority',
+      },
+    },
+    {rule: {packageName: 'app.mail', deliver: 30}},
     {settings: {theme: 'dark', retention: 'd7'}},
     post('a', 'private скидка'),
   ]);
@@ -93,10 +116,15 @@ test.each([
   ['not valid JSON', () => exported.slice(0, -9)],
   ['not valid JSON', () => ''],
   ['field format', () => 'null'],
+  [
+    'version is wrong. It must be 1 or 2',
+    edited(file => (file.version = {toString: 1})),
+  ],
+  ['parts[2].id is wrong', edited(file => file.parts.push(file.parts[0]))],
   ['larger than 1 MB', () => exported + ' '.repeat(2 ** 20)],
   [
-    'newer Feltbell: its field version is 2',
-    edited(file => (file.version = 2)),
+    'newer Feltbell: its field version is 3',
+    edited(file => (file.version = 3)),
   ],
   ['keywords is wrong. It is missing', edited(file => delete file.keywords)],
   [
@@ -136,4 +164,78 @@ test('the example in the docs is accepted', async () => {
   expect(rules.keywords).toMatchObject([
     {text: 'sale', action: 'hide', enabled: true},
   ]);
+});
+
+test('a photo is refused without being quoted', async () => {
+  await expect(pick(source, '\ufffd\ufffdJFIF\u0000')).rejects.toThrow(
+    /^This is not a Feltbell rules file: it is not valid JSON in UTF-8\.$/,
+  );
+});
+
+test('a change that was undone leaves nothing to import', async () => {
+  const phone = await story([BLOCK_CHAT]);
+  await phone.run(exportRules());
+  await phone.run(
+    (await phone.run(setModes(['app.chat', 'app.mail'], 'block'))).undo,
+  );
+  expect(describeChanges((await phone.run(previewImport())).changes)).toEqual(
+    [],
+  );
+});
+
+describe('a version 1 file', () => {
+  const settings = {
+    theme: 'dark',
+    retention: 'd30',
+    filterOngoing: false,
+    allowCallsAndAlarms: true,
+    muteDuringFocus: false,
+  };
+  const importing = lists => ({
+    import: {
+      format: 'feltbell-rules',
+      version: 1,
+      settings,
+      appRules: [],
+      schedules: [],
+      keywords: [],
+      ...lists,
+    },
+  });
+
+  test('of nearly 1 MB can be exported and imported again', async () => {
+    const keywords = Array.from({length: 29000}, (_, i) => ({
+      id: `k${i}`,
+      text: `word ${i}`,
+    }));
+    expect(JSON.stringify(keywords).length).toBeGreaterThan(1000000);
+    const phone = await story([importing({keywords})]);
+    await phone.run(exportRules());
+    expect(describeChanges((await phone.run(previewImport())).changes)).toEqual(
+      [],
+    );
+  });
+
+  test('may hold words that only today’s folding makes alike', async () => {
+    const keywords = ['تخفیف', 'تخفيف', '\u064e'].map(text => ({
+      id: text,
+      text,
+    }));
+    expect(
+      (await story([importing({keywords}), KILL])).saved().keywords,
+    ).toHaveLength(3);
+  });
+
+  test('lists an app with no launcher icon, but not one that was uninstalled', async () => {
+    const appRules = ['system.updater', 'app.shop'].map(packageName => ({
+      packageName,
+      mode: 'block',
+    }));
+    const phone = await story([{uninstall: 'app.shop'}, importing({appRules})]);
+    const apps = selectAppsByPackage(phone.getStore().getState());
+    expect(appRules.map(rule => apps.has(rule.packageName))).toEqual([
+      true,
+      false,
+    ]);
+  });
 });

@@ -10,6 +10,16 @@ const CHECKS = {
   history: (seen, rows) => expect(seen.history).toMatchObject(rows),
   saved: (seen, texts) =>
     texts.forEach(text => expect(JSON.stringify(seen.history)).toContain(text)),
+  leastRows: (seen, count) =>
+    expect(seen.history.length).toBeGreaterThanOrEqual(count),
+  messages: (seen, texts) =>
+    expect(
+      seen.history
+        .flatMap(row => row.messages.map(({text}) => text))
+        .toSorted(),
+    ).toEqual(texts.toSorted()),
+  inFile: (seen, texts) => expect(seen.inFile).toEqual(texts),
+  recap: (seen, count) => expect(seen.recap).toBe(count),
   listed: (seen, apps) =>
     expect(seen.apps).toEqual(expect.arrayContaining(apps)),
   unlisted: (seen, apps) =>

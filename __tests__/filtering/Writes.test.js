@@ -1,19 +1,58 @@
 import {DAY} from '../../src/Constants';
+import {ERASE_BATCH} from '../../src/services/history/Erasing';
 import {previewKeyword} from '../../src/store/edits/Previews';
 import {expireSessions} from '../../src/store/edits/Sessions';
 import {changeSettings} from '../../src/store/edits/Settings';
 import {loadEntries} from '../../src/store/history/Queries';
 import {SETTINGS_WRITES, WRITES} from '../../test/Faults';
-import {after, BLOCK_CHAT, post, story} from '../support/Story';
+import {after, BLOCK_CHAT, OPEN, post, story} from '../support/Story';
 
 const writesIn = calls =>
   calls.filter(call => [...WRITES, ...SETTINGS_WRITES].includes(call));
 
-test('an allowed notification from a known app writes nothing', async () => {
+test('an allowed notification from a known app costs one call', async () => {
   const phone = await story([{keyword: {text: 'sale'}}, post('a', 'First')]);
   const calls = phone.recordCalls();
   await phone.play(post('b', 'Second'));
-  expect(writesIn(calls)).toEqual([]);
+  expect(calls).toEqual(['listener.takeSignals']);
+});
+
+test('a plain hide costs five, also once entries are expiring', async () => {
+  const phone = await story([
+    BLOCK_CHAT,
+    ...[0, 1, 31, 32].flatMap(day => [after(day * DAY), post('a', `${day}`)]),
+  ]);
+  const calls = phone.recordCalls();
+  await phone.play(post('b', 'Second'));
+  expect(calls).toEqual([
+    'listener.takeSignals',
+    'database.query',
+    'database.transact',
+    'listener.cancelNotification',
+    'listener.takeSignals',
+  ]);
+});
+
+test('a post waits for one step of the daily clean-up, not for all of it', async () => {
+  const phone = await story([
+    BLOCK_CHAT,
+    {...post('{n}', 'Old'), times: 3000},
+    after(31 * DAY),
+    OPEN,
+    after(32 * DAY),
+  ]);
+  const stored = () => phone.database.query('SELECT seq FROM entries').length;
+  const storedAtCancel = [];
+  phone.watch(call => {
+    if (
+      call === 'listener.cancelNotification' &&
+      storedAtCancel.push(stored()) === 1
+    ) {
+      phone.post(post('b', 'Second').post);
+    }
+  });
+  await phone.play(post('a', 'First'));
+  expect([...storedAtCancel, stored()]).toEqual([3001, 3002 - ERASE_BATCH, 2]);
 });
 
 test('a burst is one transaction, before its first cancel', async () => {

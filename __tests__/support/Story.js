@@ -19,6 +19,29 @@ export const post = (key, text, fields) => ({
 });
 export const after = time => ({at: new Date(START + time).toISOString()});
 
+export const KILL = {phone: 'killApp'};
+export const OPEN = {phone: 'openApp'};
+export const TAP_TILE = {phone: 'tapTile'};
+
+/** Returns `say(text, fields)`, which gives a chat's next post, carrying its last 25. */
+export const chatWith = ({key = 'a', ...fields} = {}) => {
+  const messages = [];
+  return (text, message) => {
+    messages.push({
+      sender: 'Sam',
+      text,
+      sentAt: START + messages.length,
+      ...message,
+    });
+    return post(key, text, {
+      title: `Crew (${messages.length})`,
+      conversationId: `c-${key}`,
+      messages: messages.slice(-25),
+      ...fields,
+    });
+  };
+};
+
 /** A phone that has taken these scenario steps, with ways to look at it. */
 export const story = async (steps = [], options) => {
   const phone = await startPhone(options);
@@ -34,6 +57,11 @@ export const story = async (steps = [], options) => {
     play,
     entries,
     texts: async filter => (await entries(filter)).map(entry => entry.text),
+    /** The text of each saved chat message, oldest first. */
+    messages: async filter =>
+      (await entries(filter))
+        .reverse()
+        .flatMap(entry => entry.messages.map(message => message.text)),
     shade: () => [...phone.state.shade.keys()],
     saved: () => phone.getStore().getState().saved,
     status: () => phone.getStore().getState().status,

@@ -1,4 +1,7 @@
+import Refusal from '../../src/rules/Refusal';
 import {countdownSeconds, isRunning} from '../../src/rules/Sessions';
+import {isDeviceFailure} from '../../src/services/Failures';
+import {loadRecap} from '../../src/store/history/Conversations';
 import {loadEntries} from '../../src/store/history/Queries';
 import {loadApps, selectApps} from '../../src/store/phone/Apps';
 import {awaitValues} from '../../src/store/saved/Loading';
@@ -22,16 +25,35 @@ const describeFocus = (focus, now) => {
   return focus.endsAt === null ? 'untilStopped' : countdownSeconds(focus, now);
 };
 
+/** Those of the texts that are in a database file or a stored value. */
+export const findStored = ({database, values}, texts) => {
+  const files = [...database.exportAll(), ...Object.values(values)].map(file =>
+    Buffer.from(file),
+  );
+  return texts.filter(text => files.some(file => file.includes(text)));
+};
+
+// A screen that cannot read History shows no entry.
+const orElse = (reading, nothing) =>
+  reading.catch(error =>
+    isDeviceFailure(error) || error instanceof Refusal
+      ? nothing
+      : Promise.reject(error),
+  );
+
 /** What the shade and the screens would show. */
-export const look = async (phone, {search}) => {
+export const look = async (phone, {search, file = []}) => {
   await phone.run(awaitValues());
   await phone.run(loadApps());
   const state = phone.getStore().getState();
   return {
     shade: [...phone.state.shade.keys()],
-    history: await readHistory(phone, {search}),
+    history: await orElse(readHistory(phone, {search}), []),
     apps: selectApps(state).map(app => app.packageName),
     schedules: selectSchedules(state).map(schedule => schedule.name),
     focus: describeFocus(selectFocus(state), phone.clock.now()),
+    recap: (await orElse(phone.run(loadRecap(0)), {count: 0})).count,
+    inFile: findStored(phone, file),
+    fileBytes: phone.database.exportFile().length,
   };
 };

@@ -1,5 +1,5 @@
 import Refusal from '../../src/rules/Refusal';
-import {StagedFailure} from '../../test/Faults';
+import {isDeviceFailure} from '../../src/services/Failures';
 import {look} from './Look';
 import {startPhone} from './ScenarioPhone';
 import {STEPS} from './Steps';
@@ -16,21 +16,32 @@ export const takeStep = async (phone, step) => {
   }
 };
 
+// A deletion that the database fails was accepted; it just did not work.
+const isTurnedDown = error =>
+  error instanceof Refusal && !error.cause?.message.startsWith('database');
+
 /** Runs a scenario through the app's store, rules and SQL, with no screen. */
 export const replay = async ({steps}) => {
   const phone = await startPhone();
   const result = {looks: [], refused: []};
+  const calls = [];
+  phone.watch(call => call !== 'restart' && calls.push(call));
   for (const [index, step] of steps.entries()) {
     try {
       if (step.look) {
-        result.looks.push(await look(phone, step.look));
+        result.looks.push({
+          calls: [...calls],
+          ...(await look(phone, step.look)),
+        });
+        await phone.settle();
+        calls.length = 0;
       } else {
         await takeStep(phone, step);
       }
     } catch (error) {
-      if (error instanceof Refusal) {
+      if (isTurnedDown(error)) {
         result.refused.push(index);
-      } else if (!(error instanceof StagedFailure)) {
+      } else if (!isDeviceFailure(error.cause ?? error)) {
         throw new Error(`step ${index}: ${error.message}`, {cause: error});
       }
     }

@@ -19,14 +19,16 @@ const APPS = ['Chat', 'Shop', 'Mail', 'Bank', 'Player', 'Clock'].map(label => ({
  * fresh install unless stored `values` or a `databaseFile` are given.
  */
 export const startPhone = async ({
-  values,
+  values = {},
   databaseFile,
+  database,
   onError,
+  app = {createStore, handleSignals},
   ...state
 } = {}) => {
   const phone = createPhone({
-    app: {createStore, handleSignals},
-    database: createDatabase(await initSqlJs(), databaseFile),
+    app,
+    database: database ?? createDatabase(await initSqlJs(), databaseFile),
     keyValue: createKeyValue(values),
     onError,
     state: createPhoneState({
@@ -39,5 +41,5 @@ export const startPhone = async ({
   });
   await phone.run(openApp());
   await phone.settle();
-  return phone;
+  return {...phone, values};
 };

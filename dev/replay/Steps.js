@@ -1,21 +1,32 @@
 import Refusal from '../../src/rules/Refusal';
-import {
-  saveKeyword,
-  saveSchedule,
-  setAppRules,
-} from '../../src/store/edits/RuleEdits';
+import {setAppRules, setPartMode} from '../../src/store/edits/AppEdits';
+import {saveKeyword, saveSchedule} from '../../src/store/edits/RuleEdits';
 import {
   pauseFiltering,
   startFocus,
   stopFocus,
 } from '../../src/store/edits/Sessions';
 import {changeSettings} from '../../src/store/edits/Settings';
+import {importRules, previewImport} from '../../src/store/edits/Transfer';
 import {clearHistory, deleteEntry} from '../../src/store/history/Erasing';
 import {openApp} from '../../src/store/phone/Lifecycle';
 import {awaitValues} from '../../src/store/saved/Loading';
 import {selectSchedules} from '../../src/store/Selectors';
-import {CANCELS, dieAfter, fail, WRITES} from '../../test/Faults';
+import {
+  CANCELS,
+  damagePage,
+  dieAfter,
+  fail,
+  SETTINGS_WRITES,
+  WRITES,
+} from '../../test/Faults';
 import {readHistory} from './Look';
+
+const restartOn = (phone, values) => {
+  Object.keys(phone.values).forEach(key => delete phone.values[key]);
+  Object.assign(phone.values, values);
+  phone.killApp();
+};
 
 const PHONE_WORDS = {
   killApp: phone => phone.killApp(),
@@ -25,6 +36,10 @@ const PHONE_WORDS = {
   grantAccess: phone => phone.grantAccess(),
   disconnect: phone => phone.disconnect(),
   reconnect: phone => phone.connect(),
+  dropListener: phone => phone.dropListener(),
+  tapTile: phone => phone.tapTile(),
+  loseValues: phone => restartOn(phone, {}),
+  fillDisk: phone => fail(phone, [...WRITES, ...SETTINGS_WRITES]),
   failWrites: phone => fail(phone, WRITES),
   failCancels: phone => fail(phone, CANCELS),
   heal: phone => phone.faults.failing.clear(),
@@ -64,6 +79,7 @@ export const STEPS = {
     }
     await phone.run(setAppRules([packageName], fields));
   },
+  part: (phone, {mode = null, ...part}) => phone.run(setPartMode(part, mode)),
   schedule: async (phone, fields) =>
     phone.run(
       saveSchedule({
@@ -87,8 +103,32 @@ export const STEPS = {
       phone.post(times ? JSON.parse(json.replaceAll('{n}', n)) : event);
     }
   },
+  postDuringNextCancel: (phone, event) => {
+    phone.faults.duringCancel = event;
+  },
+  dismiss: (phone, key) => phone.dismiss(key),
+  import: async (phone, json) => {
+    phone.state.file = {
+      text: typeof json === 'string' ? json : JSON.stringify(json),
+    };
+    await phone.run(awaitValues());
+    await phone.run(importRules((await phone.run(previewImport())).rules));
+  },
+  restore: (phone, {values, database}) => {
+    phone.database.importFile(
+      Uint8Array.from(Buffer.from(database ?? '', 'base64')),
+    );
+    restartOn(phone, values);
+  },
+  damage: (phone, text) => {
+    damagePage(phone.database, text);
+    phone.killApp();
+  },
   delete: async (phone, text) => {
-    const entry = (await readHistory(phone)).find(each => each.text === text);
+    const entries = await readHistory(phone);
+    const says = item => item.text === text;
+    const entry =
+      entries.find(says) ?? entries.find(each => each.messages.some(says));
     if (!entry) {
       throw new Refusal('No entry has that text.');
     }

@@ -1,36 +1,18 @@
-import Refusal from '../rules/Refusal';
-import {isDeviceFailure} from '../services/Failures';
 import {addLogLine} from '../services/Log';
-import {writeValues} from '../services/StoredValues';
-import {valuesChanged} from './SavedSlice';
-import {selectIsReady, selectLog} from './Selectors';
+import {reportUnexpected} from './Reporting';
+import {showThenStore, storeNotes} from './saved/Writing';
+import {selectLog} from './Selectors';
 
-/** Passes on an error that is neither a refusal nor the phone's doing. */
-export const reportUnexpected =
-  error =>
-  (dispatch, getState, {errors}) => {
-    if (!(error instanceof Refusal) && !isDeviceFailure(error)) {
-      errors.report(error);
-    }
-  };
-
-/** Logs one of LOG. A line that cannot be stored goes in with the next one. */
+/** Logs one of LOG. A line that cannot be stored goes in with a later write. */
 export const logEvent =
   (type, count = 1, at) =>
-  (dispatch, getState, {clock, keyValue, queues}) =>
-    queues.values(async () => {
-      const log = addLogLine(selectLog(getState()), {
-        type,
-        count,
-        at: at ?? clock.now(),
-      });
-      dispatch(valuesChanged({log}));
-      if (selectIsReady(getState())) {
-        await writeValues(keyValue, {log}).catch(error =>
-          dispatch(reportUnexpected(error)),
-        );
-      }
+  async (dispatch, getState, {clock, queues}) => {
+    await queues.values(() => {
+      const line = {type, count, at: at ?? clock.now()};
+      dispatch(showThenStore({log: addLogLine(selectLog(getState()), line)}));
     });
+    await dispatch(storeNotes());
+  };
 
 /** Runs a thunk that must not stop its caller. A failure is logged as `type`. */
 export const attempt = (type, thunk) => async dispatch => {

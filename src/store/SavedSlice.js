@@ -1,5 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {FRESH_VALUES} from '../services/StoredValues';
+import {FRESH_VALUES} from '../services/values/Shapes';
 
 // Mirrors the stored values: rules, settings, sessions and the app's own notes.
 const slice = createSlice({

@@ -5,6 +5,7 @@ import {compileRules} from '../rules/Decision';
 
 export const selectSettings = state => state.saved.settings;
 export const selectAppRules = state => state.saved.appRules;
+export const selectParts = state => state.saved.parts;
 export const selectSchedules = state => state.saved.schedules;
 export const selectKeywords = state => state.saved.keywords;
 export const selectFocus = state => state.saved.focus;
@@ -17,6 +18,7 @@ export const selectIsReady = state => state.status.storage === STORAGE.READY;
 export const selectIsInFront = state => state.status.isInFront;
 export const selectListener = state => state.status.listener;
 export const selectHistoryRevision = state => state.status.historyRevision;
+export const selectShadeRevision = state => state.status.shadeRevision;
 
 export const selectSeenApps = createSelector(
   state => state.saved.seenApps,
@@ -27,12 +29,21 @@ export const selectRules = createSelector(
   [
     selectSettings,
     selectAppRules,
+    selectParts,
     selectSchedules,
     selectKeywords,
     selectFocus,
     selectPause,
   ],
-  (settings, appRules, schedules, keywords, focus, pause) =>
-    compileRules({settings, appRules, schedules, keywords, focus, pause}),
+  (settings, appRules, parts, schedules, keywords, focus, pause) =>
+    compileRules({
+      settings,
+      appRules,
+      parts,
+      schedules,
+      keywords,
+      focus,
+      pause,
+    }),
   {memoize: lruMemoize},
 );

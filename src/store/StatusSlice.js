@@ -7,12 +7,20 @@ const slice = createSlice({
   initialState: {
     storage: STORAGE.LOADING,
     unreadable: [],
+    areValuesFailing: false,
+    isHistoryFailing: false,
+    stuckCount: 0,
     listener: LISTENER.UNKNOWN,
     installedApps: null,
     hasAppsFailed: false,
+    canRemind: true,
+    hasScreenLock: true,
+    isUnlocked: false,
     isInFront: true,
     isPastGate: false,
-    waitingRows: 0,
+    /** Long work on History: `{isErasing, share}`. */
+    progress: null,
+    shadeRevision: 0,
     historyRevision: 0,
     historyEdits: 0,
     clockRevision: 0,
@@ -21,9 +29,28 @@ const slice = createSlice({
     storageChecked: (state, {payload: {storage, unreadable}}) => {
       Object.assign(state, {storage, unreadable});
     },
+    valuesWritten: state => {
+      state.areValuesFailing = false;
+    },
+    valuesWriteFailed: state => {
+      state.areValuesFailing = true;
+    },
+    savingChecked: (state, {payload: works}) => {
+      state.isHistoryFailing = !works;
+    },
     listenerChecked: (state, {payload}) => {
       state.listener = payload;
       state.isPastGate ||= payload !== LISTENER.NO_ACCESS;
+      state.shadeRevision += 1;
+    },
+    reminderChecked: (state, {payload}) => {
+      state.canRemind = payload;
+    },
+    screenLockChecked: (state, {payload}) => {
+      state.hasScreenLock = payload;
+    },
+    historyUnlocked: state => {
+      state.isUnlocked = true;
     },
     gateSkipped: state => {
       state.isPastGate = true;
@@ -33,6 +60,7 @@ const slice = createSlice({
     },
     appLeft: state => {
       state.isInFront = false;
+      state.isUnlocked = false;
     },
     appsListed: (state, {payload}) => {
       state.hasAppsFailed = !payload;
@@ -43,33 +71,55 @@ const slice = createSlice({
         app => app.packageName !== payload,
       );
     },
-    backlogCounted: (state, {payload}) => {
-      state.waitingRows = payload;
-    },
-    historyGrew: state => {
-      state.historyRevision += 1;
+    // `isSaved` is null if the batch had nothing to save.
+    batchFiltered: (state, {payload: {isSaved, stuckCount}}) => {
+      state.shadeRevision += 1;
+      state.stuckCount = stuckCount;
+      if (isSaved !== null) {
+        state.isHistoryFailing = !isSaved;
+        state.historyRevision += 1;
+      }
     },
     historyEdited: state => {
       state.historyRevision += 1;
       state.historyEdits += 1;
     },
+    historyCopied: (state, {payload: share}) => {
+      state.progress = {isErasing: false, share};
+    },
+    historyErased: (state, {payload: share}) => {
+      state.progress = {isErasing: true, share};
+    },
+    historyWorkEnded: state => {
+      state.progress = null;
+    },
     clockChanged: state => {
       state.clockRevision += 1;
+      state.historyRevision += 1;
+      state.historyEdits += 1;
     },
   },
 });
 
 export const {
   storageChecked,
+  valuesWritten,
+  valuesWriteFailed,
+  savingChecked,
   listenerChecked,
+  reminderChecked,
+  screenLockChecked,
+  historyUnlocked,
   gateSkipped,
   appEntered,
   appLeft,
   appsListed,
   appUninstalled,
-  backlogCounted,
-  historyGrew,
+  batchFiltered,
   historyEdited,
+  historyCopied,
+  historyErased,
+  historyWorkEnded,
   clockChanged,
 } = slice.actions;
 export default slice.reducer;

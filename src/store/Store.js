@@ -1,26 +1,33 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {createBacklog} from '../services/history/Backlog';
-import {connectHistory} from '../services/history/Schema';
-import {createLetThrough} from '../services/LetThrough';
+import {connectHistory} from '../services/history/Connection';
+import {createMemory} from '../services/Memory';
 import {createQueue} from '../services/Queue';
+import {readValues} from '../services/values/StoredValues';
+import {noteSalvage} from './saved/Incidents';
 import saved from './SavedSlice';
-import status from './StatusSlice';
+import status, {historyCopied, historyWorkEnded} from './StatusSlice';
 
 /** Builds the store on a Device. Thunks get it, with the services made from it. */
 export const createStore = ({database, ...device}) => {
-  const history = connectHistory(database);
+  const history = connectHistory(database, {
+    loadReadUntil: async () =>
+      (await readValues(device.keyValue)).values.marks?.readUntil ?? {},
+    onProgress: share => store.dispatch(historyCopied(share)),
+    onSalvage: count => store.dispatch(noteSalvage(count)),
+    onBuilt: () => store.dispatch(historyWorkEnded()),
+  });
   const extraArgument = {
     ...device,
     history,
-    backlog: createBacklog(history),
+    memory: createMemory(),
+    unstored: new Set(),
     queues: {
       values: createQueue(),
       signals: createQueue(),
-      cleanup: createQueue(),
+      tidying: createQueue(),
     },
-    letThrough: createLetThrough(),
   };
-  return configureStore({
+  const store = configureStore({
     reducer: {saved, status},
     devTools: false,
     // The two checks walk the whole state, app icons included, on each action.
@@ -31,4 +38,5 @@ export const createStore = ({database, ...device}) => {
         serializableCheck: false,
       }),
   });
+  return store;
 };

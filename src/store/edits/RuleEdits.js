@@ -1,62 +1,14 @@
 import uuid from 'react-native-uuid';
 import {
-  byPackage,
-  DEFAULT_RULE,
+  leavingSchedule,
   withoutSchedule,
   withSchedule,
 } from '../../rules/AppRules';
-import {APP_RULE, SCHEDULE} from '../../rules/Schemas';
+import {newKeyword, spellingOf} from '../../rules/Keywords';
+import {SCHEDULE} from '../../rules/Schemas';
 import {validate, validateKeyword} from '../../rules/Validation';
-import {selectAppsByPackage} from '../phone/Apps';
 import {editRules} from '../saved/Editing';
-
-const changeAppRules = (packageNames, change) => (dispatch, getState) =>
-  dispatch(
-    editRules(({appRules, schedules}, now) => {
-      const apps = selectAppsByPackage(getState());
-      const rules = byPackage(appRules);
-      const exists = id => schedules.some(schedule => schedule.id === id);
-      packageNames.forEach(packageName => {
-        const current = rules.get(packageName) ?? DEFAULT_RULE;
-        const rule = {...current, ...change(current, packageName)};
-        rules.set(
-          packageName,
-          validate(APP_RULE, {
-            ...rule,
-            packageName,
-            label: apps.get(packageName)?.label ?? rule.label ?? packageName,
-            scheduleIds: rule.scheduleIds?.filter(exists),
-            updatedAt: now,
-          }),
-        );
-      });
-      return {appRules: [...rules.values()]};
-    }),
-  );
-
-/**
- * Sets fields on each app's rule: `change` is those fields, or makes them from
- * the rule. Resolves to the thunk that undoes it.
- */
-export const setAppRules = (packageNames, change) => async dispatch => {
-  const before = new Map();
-  await dispatch(
-    changeAppRules(packageNames, (rule, packageName) => {
-      const fields = typeof change === 'function' ? change(rule) : change;
-      before.set(
-        packageName,
-        Object.fromEntries(Object.keys(fields).map(name => [name, rule[name]])),
-      );
-      return fields;
-    }),
-  );
-  return changeAppRules(packageNames, (rule, packageName) =>
-    before.get(packageName),
-  );
-};
-
-export const addAppsToSchedule = (packageNames, id) =>
-  changeAppRules(packageNames, rule => withSchedule(rule, id));
+import {withAppRules} from './AppEdits';
 
 // A draft with an id changes just its fields of that item; any other is new.
 const put = (list, draft, now, check) => {
@@ -72,10 +24,32 @@ const put = (list, draft, now, check) => {
     : [...list, item];
 };
 
-export const saveSchedule = draft =>
-  editRules(({schedules}, now) => ({
-    schedules: put(schedules, draft, now, item => validate(SCHEDULE, item)),
-  }));
+/** `ticks` has true for each app that it is to silence, and false for each that it is not. */
+export const saveSchedule =
+  ({ticks = {}, id = uuid.v4(), ...draft}) =>
+  (dispatch, getState) =>
+    dispatch(
+      editRules((saved, now) => {
+        const schedules = put(saved.schedules, {...draft, id}, now, item =>
+          validate(SCHEDULE, item),
+        );
+        const change = (rule, packageName) =>
+          ticks[packageName]
+            ? withSchedule(rule, id)
+            : leavingSchedule(rule, id, schedules);
+        const names = Object.keys(ticks);
+        return {
+          schedules,
+          appRules: withAppRules(
+            getState(),
+            {...saved, schedules},
+            names,
+            change,
+            now,
+          ),
+        };
+      }),
+    );
 
 export const deleteSchedule = id =>
   editRules(({schedules, appRules}) => ({
@@ -83,12 +57,25 @@ export const deleteSchedule = id =>
     appRules: appRules.map(rule => withoutSchedule(rule, id)),
   }));
 
-export const saveKeyword = draft =>
-  editRules(({keywords}, now) => ({
-    keywords: put(keywords, draft, now, item =>
-      validateKeyword(item, keywords),
+const putKeywords = (drafts, wordOf) =>
+  editRules((saved, now) => ({
+    keywords: drafts.reduce(
+      (keywords, draft) =>
+        put(keywords, draft, now, item =>
+          validateKeyword(item, keywords, wordOf),
+        ),
+      saved.keywords,
     ),
   }));
+
+/** All or none. */
+export const saveKeywords = drafts =>
+  putKeywords(drafts.map(draft => (draft.id ? draft : newKeyword(draft))));
+
+export const saveKeyword = draft => saveKeywords([draft]);
+
+/** Puts a deleted keyword back, even beside a twin that it had. */
+export const restoreKeyword = keyword => putKeywords([keyword], spellingOf);
 
 export const deleteKeyword = id =>
   editRules(({keywords}) => ({

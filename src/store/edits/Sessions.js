@@ -1,13 +1,22 @@
 import {LOG} from '../../Constants';
+import {FOCUS_LENGTH} from '../../rules/Schemas';
 import {
   hasExpired,
   isRunning,
   newSession,
   NO_SESSION,
 } from '../../rules/Sessions';
+import {validate} from '../../rules/Validation';
 import {attempt} from '../Diagnostics';
-import {editQuietly, editRules, setMarks} from '../saved/Editing';
-import {selectFocus, selectIsReady, selectMarks} from '../Selectors';
+import {keepConnected} from '../phone/Connection';
+import {askToRemind, cancelReminder, remindIfMissed} from '../phone/Reminders';
+import {editRules} from '../saved/Editing';
+import {resetUnreadable} from '../saved/Loading';
+import {noteValues, storeNotes} from '../saved/Writing';
+import {selectFocus, selectIsReady} from '../Selectors';
+
+// A session starts and stops at once, even if the disk is too full to say so.
+const AT_ONCE = {atOnce: true};
 
 const isFocusOn = (state, now) =>
   selectIsReady(state) && isRunning(selectFocus(state), now);
@@ -17,13 +26,16 @@ export const syncFocus =
   () =>
   (dispatch, getState, {clock, listener, reminder, system}) => {
     const {focus, pause, settings} = getState().saved;
-    const isOn = isFocusOn(getState(), clock.now());
+    const now = clock.now();
+    const isOn = isFocusOn(getState(), now);
     const endsAt = isOn ? focus.endsAt : null;
+    const from = isRunning(pause, now) ? (pause.endsAt ?? Infinity) : 0;
     const isMuted =
-      isOn && settings.muteDuringFocus && !isRunning(pause, clock.now());
+      isOn && settings.muteDuringFocus && from < (endsAt ?? Infinity);
     return Promise.all(
       [
-        () => (isMuted ? listener.muteSounds(endsAt) : listener.unmuteSounds()),
+        () =>
+          isMuted ? listener.muteSounds(from, endsAt) : listener.unmuteSounds(),
         () => system.setFocusTile(isOn, endsAt),
         () => endsAt !== null && reminder.schedule(endsAt),
       ].map(call => dispatch(attempt(LOG.DEVICE_FAILED, call))),
@@ -36,28 +48,30 @@ export const thenSyncFocus = edit => async dispatch => {
   await dispatch(syncFocus());
 };
 
-const setFocus =
-  toSession =>
-  async (dispatch, getState, {reminder}) => {
-    await dispatch(editRules((saved, now) => ({focus: toSession(now)})));
-    await dispatch(attempt(LOG.DEVICE_FAILED, () => reminder.cancel()));
-    await dispatch(syncFocus());
-  };
+const setFocus = toValues => async dispatch => {
+  await dispatch(
+    editRules((saved, now) => {
+      const values = toValues(now);
+      const marks = {...saved.marks, reminderDueAt: values.focus.endsAt};
+      return {...values, marks};
+    }, AT_ONCE),
+  );
+  await dispatch(thenSyncFocus(cancelReminder()));
+};
 
-/** Starts Focus for this many minutes or, for null, until it is stopped. */
-export const startFocus =
-  minutes =>
-  async (dispatch, getState, {reminder}) => {
-    await dispatch(setFocus(now => newSession(minutes, now)));
-    if (minutes !== null && !selectMarks(getState()).hasAskedToRemind) {
-      await dispatch(setMarks({hasAskedToRemind: true}));
-      await dispatch(
-        attempt(LOG.DEVICE_FAILED, () => reminder.askPermission()),
-      );
-    }
-  };
+/** Starts Focus for this many minutes or, for null, until it is stopped. It ends a pause. */
+export const startFocus = minutes => async dispatch => {
+  validate(FOCUS_LENGTH, {minutes});
+  await dispatch(
+    setFocus(now => ({focus: newSession(minutes, now), pause: NO_SESSION})),
+  );
+  await dispatch(keepConnected());
+  if (minutes !== null) {
+    await dispatch(askToRemind());
+  }
+};
 
-export const stopFocus = () => setFocus(() => NO_SESSION);
+export const stopFocus = () => setFocus(() => ({focus: NO_SESSION}));
 
 export const toggleFocus =
   () =>
@@ -66,11 +80,27 @@ export const toggleFocus =
       isFocusOn(getState(), clock.now()) ? stopFocus() : startFocus(null),
     );
 
-export const pauseFiltering = minutes =>
-  thenSyncFocus(editRules((saved, now) => ({pause: newSession(minutes, now)})));
+/** After a restart or an update, which clear the alarm. */
+export const resumeFocus = () => thenSyncFocus(remindIfMissed());
 
-export const resumeFiltering = () =>
-  thenSyncFocus(editRules(() => ({pause: NO_SESSION})));
+/** Starts over on what cannot be read, which may have been a running Focus. */
+export const startOver =
+  () =>
+  async (dispatch, getState, {clock}) => {
+    await dispatch(resetUnreadable());
+    if (!isFocusOn(getState(), clock.now())) {
+      await dispatch(stopFocus());
+    }
+    await dispatch(syncFocus());
+  };
+
+const setPause = toSession =>
+  thenSyncFocus(editRules((saved, now) => ({pause: toSession(now)}), AT_ONCE));
+
+export const pauseFiltering = minutes =>
+  setPause(now => newSession(minutes, now));
+
+export const resumeFiltering = () => setPause(() => NO_SESSION);
 
 // The sessions that have run out, marked as over; null if none has.
 const endExpired = ({focus, pause}, now) => {
@@ -85,4 +115,6 @@ export const expireSessions =
   () =>
   (dispatch, getState, {clock}) =>
     endExpired(getState().saved, clock.now()) &&
-    dispatch(thenSyncFocus(editQuietly(endExpired)));
+    dispatch(thenSyncFocus(noteValues(endExpired))).then(() =>
+      dispatch(storeNotes()),
+    );

@@ -1,12 +1,13 @@
 import {MAX_RULES_FILE_BYTES} from '../../Constants';
+import {byPackage} from '../../rules/AppRules';
 import Refusal from '../../rules/Refusal';
 import {compareRules} from '../../rules/RuleChanges';
 import {readRulesFile, writeRulesFile} from '../../rules/RulesFile';
-import {purgeExpired} from '../history/Erasing';
 import {countExpiring} from '../history/Queries';
+import {loadApps, selectAppsByPackage} from '../phone/Apps';
 import {editRules} from '../saved/Editing';
 import {selectIsReady} from '../Selectors';
-import {thenSyncFocus} from './Sessions';
+import {withSettings} from './Settings';
 
 /** Resolves to false if the user backed out of the file picker. */
 export const exportRules =
@@ -39,14 +40,37 @@ export const previewImport =
     };
   };
 
-export const importRules = rules => async dispatch => {
-  await dispatch(
-    thenSyncFocus(
+// Android does not say whether an app with no launcher icon is installed. Each is
+// listed, unless it is known to be gone.
+const withRuledApps = (state, rules) => {
+  const {seenApps, marks} = state.saved;
+  const listed = selectAppsByPackage(state);
+  const strangers = [
+    ...rules.parts.map(({packageName}) => ({packageName})),
+    ...rules.appRules,
+  ]
+    .filter(
+      ({packageName}) =>
+        !listed.has(packageName) && !marks.uninstalled.includes(packageName),
+    )
+    .map(({packageName, label}) => ({
+      packageName,
+      label: label || packageName,
+    }));
+  return [...byPackage([...seenApps, ...strangers]).values()];
+};
+
+/** Resolves to how many entries a shorter retention deleted. */
+export const importRules = rules => async (dispatch, getState) => {
+  await dispatch(loadApps());
+  return dispatch(
+    withSettings(
+      rules.settings,
       editRules(({settings}) => ({
         ...rules,
         settings: {...settings, ...rules.settings},
+        seenApps: withRuledApps(getState(), rules),
       })),
     ),
   );
-  await dispatch(purgeExpired());
 };

@@ -1,42 +1,61 @@
 import {PASS} from '../../Constants';
-import {verdictOnArrival} from '../../rules/CatchUp';
-import {BATCH_SIZE} from '../../services/history/Rows';
-import {selectMarks, selectRules} from '../Selectors';
-import {filterEvents} from './Filtering';
-import {cameWithHiddenChild, readShade} from './Groups';
-import {noteApps, noteLetThrough, noteZone} from './Notes';
+import {verdictOnArrival, wasMissed} from '../../rules/CatchUp';
+import {readShade} from '../phone/Shade';
+import {runAllTasks, runTasks} from './Filtering';
+import {noteFuturePosts, noteSources} from './Notes';
+import {awaitSummary} from './Plan';
+import {foundTask} from './Posts';
 
-const catchUpOn =
-  events =>
-  async (dispatch, getState, {clock}) => {
-    const rules = selectRules(getState());
-    const marks = selectMarks(getState());
-    const missed = [];
-    const others = [];
-    for (const event of events) {
-      const verdict = verdictOnArrival(event, rules, marks, clock.utcOffset);
-      // A kill can come between the last child's removal and its summary's.
-      const isLeftover =
-        event.isGroupSummary &&
-        verdict?.step === PASS.NO_RULE &&
-        (await dispatch(cameWithHiddenChild(event)));
-      (verdict?.isHidden || isLeftover ? missed : others).push(event);
+// A kill can come between the last child's removal and its summary's.
+const foundSummaryTask = summary => ({
+  run: plan => {
+    const verdict = verdictOnArrival(summary, plan);
+    plan.drafts.showing.set(summary.key, summary.postedAt);
+    if (verdict?.isHidden || verdict?.cause.kind === PASS.NO_RULE) {
+      awaitSummary(plan, summary);
     }
-    await dispatch(filterEvents(missed));
-    await Promise.all([noteLetThrough(others), noteApps(others)].map(dispatch));
+  },
+});
+
+const taskFor = event =>
+  event.isGroupSummary ? foundSummaryTask(event) : foundTask(event, wasMissed);
+
+/**
+ * Filters what reached the shade while nobody was listening, and learns what
+ * shows. What has come since `connectedAt` has a signal of its own.
+ */
+export const catchUp =
+  connectedAt =>
+  async (dispatch, getState, {clock, memory}) => {
+    const shade = await dispatch(readShade());
+    if (!shade) {
+      return;
+    }
+    const keys = new Set(shade.map(event => event.key));
+    [memory.showing, memory.stuck].forEach(known =>
+      Array.from(known.keys()).forEach(
+        key => keys.has(key) || known.delete(key),
+      ),
+    );
+    const now = clock.now();
+    const found = shade
+      .filter(({postedAt}) => postedAt <= connectedAt || postedAt > now)
+      .sort((a, b) => a.postedAt - b.postedAt);
+    await dispatch(runAllTasks(found.map(taskFor)));
+    memory.hasSeenShade = true;
+    await dispatch(noteSources(found));
+    await dispatch(noteFuturePosts());
   };
 
-/** Filters what reached the shade while nobody was listening. */
-export const catchUp =
-  () =>
-  async (dispatch, getState, {letThrough}) => {
-    await dispatch(noteZone());
-    const showing = await dispatch(readShade());
-    if (showing) {
-      showing.sort((a, b) => a.postedAt - b.postedAt);
-      while (showing.length > 0) {
-        await dispatch(catchUpOn(showing.splice(0, BATCH_SIZE)));
-      }
-      letThrough.markComplete();
-    }
+/** Android drops the originals of what is snoozed when the phone restarts. */
+export const releaseHolds =
+  bootedAt =>
+  (dispatch, getState, {memory}) => {
+    const run = plan =>
+      memory.holds.forEach(({key, heldAt}) => {
+        if (heldAt <= bootedAt || heldAt > plan.now) {
+          plan.drafts.holds.delete(key);
+        }
+      });
+    return dispatch(runTasks([{run}]));
   };

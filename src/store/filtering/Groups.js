@@ -1,105 +1,196 @@
-import {LOG, PASS} from '../../Constants';
-import {groupOf, readEvent} from '../../rules/Events';
-import {hasSavedChild} from '../../services/history/Saving';
-import {attempt} from '../Diagnostics';
+import {LOG, PASS, SUMMARY_WAIT} from '../../Constants';
+import {hide} from '../../rules/Decision';
+import {contentOf} from '../../rules/Entries';
 import {
-  keepEntries,
-  markNotRemoved,
-  removeFromShade,
-  removeSaved,
-} from './Hiding';
+  groupOf,
+  hasText,
+  isChat,
+  isChild,
+  withoutWords,
+} from '../../rules/Events';
+import {markOf} from '../../rules/Hashes';
+import {
+  EMPTY_LEDGER,
+  ledgerIdOf,
+  ledgerOfLines,
+  linesNotIn,
+} from '../../rules/Ledgers';
+import {groupBy} from '../../rules/Lists';
+import {
+  cameTogether,
+  describeChild,
+  findLastHidden,
+  hadChild,
+  leftoverOf,
+} from '../../rules/Summaries';
+import {readEntries} from '../../services/history/Reading';
+import {reviseEntry} from '../../services/history/Saving';
+import {remember} from '../../services/Memory';
+import {attempt} from '../Diagnostics';
+import {readShade} from '../phone/Shade';
+import {historyEdited} from '../StatusSlice';
+import {runAllTasks} from './Filtering';
+import {carryOut, letThrough} from './Outcomes';
+import {awaitSummary, judgeNow, noteChild, readPost} from './Plan';
+import {wakeForGroups} from './Waking';
 
-/** What is showing, in these groups or in all. Undefined if Android won't say. */
-export const readShade = (groupKeys = null) =>
-  attempt(LOG.DEVICE_FAILED, async (dispatch, getState, {listener}) =>
-    (await listener.getActiveNotifications(groupKeys))
-      .map(readEvent)
-      .filter(Boolean),
-  );
+const RECENT_ENTRIES = 50;
 
-export const cameWithHiddenChild =
-  summary =>
-  (dispatch, getState, {backlog, history}) =>
-    backlog.hasChildOf(summary) ||
-    hasSavedChild(history, summary).catch(() => false);
+const verdictOf = entry => ({
+  ...hide(entry.reason, entry.ruleId, entry.reasonDetail),
+  heldUntil: entry.returnsAt,
+});
 
-const occupiedGroups = showing =>
-  new Set(showing.filter(event => !event.isGroupSummary).map(groupOf));
-
-// A summary with no child showing: null if it stays, else `{entry, needsRow}`.
-const judgeSummary =
-  (summary, lastChild, judge) =>
-  async (dispatch, getState, {letThrough}) => {
-    const verdict = judge.decide(summary);
-    const entry = judge.toEntry(summary, verdict);
-    const hadChildren =
-      (lastChild && letThrough.hadChildUnder(summary)) ||
-      (await dispatch(cameWithHiddenChild(summary)));
-    if (verdict.step === PASS.NO_RULE && (lastChild || hadChildren)) {
-      const {reason, reasonDetail, ruleId} = lastChild ?? entry;
-      return {
-        entry: {...entry, reason, reasonDetail, ruleId},
-        needsRow: !hadChildren,
-      };
+// A summary that was saved before its children came gives way to them.
+const trimSummaries =
+  (entries, children) =>
+  async (dispatch, getState, {history}) => {
+    const early = entries.filter(
+      entry =>
+        !isChat(entry) &&
+        children.some(
+          child =>
+            child.postedAt > entry.postedAt && cameTogether(entry, child),
+        ),
+    );
+    for (const {seq} of early) {
+      await reviseEntry(history, seq, entry => leftoverOf(entry, children));
+      dispatch(historyEdited());
     }
-    return verdict.isHidden ? {entry, needsRow: !hadChildren} : null;
   };
 
-const removeSummaries = going => async dispatch => {
-  const entriesWhere = needsRow =>
-    going.filter(each => each.needsRow === needsRow).map(each => each.entry);
-  const kept = await dispatch(keepEntries(entriesWhere(true)));
-  // A child may have come while the database was busy.
-  const showing = await dispatch(
-    readShade(going.map(({entry}) => entry.groupKey)),
-  );
-  const occupied = showing && occupiedGroups(showing);
-  const canGo = entry => occupied && !occupied.has(groupOf(entry));
-  await Promise.all([
-    dispatch(removeFromShade(entriesWhere(false).filter(canGo))),
-    dispatch(removeSaved(kept.filter(canGo))),
-    dispatch(markNotRemoved(kept.filter(entry => !canGo(entry)))),
-  ]);
+/**
+ * All that is known of a group's children. History is asked if memory cannot
+ * tell: after a kill, or about a line.
+ */
+const findChildren =
+  (group, {packageName}, summary) =>
+  async (dispatch, getState, {history, memory}) => {
+    const {children = [], isAsked} = memory.groups.get(group) ?? {};
+    if (isAsked && !(summary && leftoverOf(summary, children))) {
+      return children;
+    }
+    const entries = (
+      await readEntries(history, {packageName}, RECENT_ENTRIES)
+    ).filter(entry => groupOf(entry) === group);
+    const all = entries
+      .filter(isChild)
+      .reverse()
+      .map(entry => describeChild(entry, verdictOf(entry)))
+      .concat(children);
+    remember(memory.groups, group, {
+      children: isAsked ? children : all,
+      isAsked: true,
+    });
+    await dispatch(
+      trimSummaries(
+        entries.filter(entry => entry.isGroupSummary),
+        all,
+      ),
+    );
+    return all;
+  };
+
+// Of a summary that had children, only lines that nothing has said are news.
+const newsOf = (summary, ledger, children) => {
+  const isOfChats = children.some(child => child.isChat);
+  const lines = linesNotIn(ledger, summary.lines);
+  return {
+    unsaved: leftoverOf({...summary, lines}, children),
+    isStale: isOfChats || lines.length === 0,
+    postMark: markOf(contentOf(summary)),
+    ledgerAfter: ({isSaved}) => {
+      const next = isOfChats
+        ? {...ledger, isOfChats}
+        : ledgerOfLines(summary.lines);
+      return isSaved ? next : ledger;
+    },
+  };
 };
 
+const A_CHAT = {isChat: true, words: []};
+
 /**
- * Deals with the summaries just posted, and those of the children just hidden.
- * Android removes a summary's children with it, so one with a child showing
- * always stays. It goes with its last child, and has no row if it came with
- * one. Otherwise it may say something of its own, so it is saved first.
+ * The Task for a summary with no child showing. It goes the way of its last
+ * child. If it had none it may say something of its own, and is saved whole.
  */
+const summaryTask = (summary, knownChildren) => {
+  const ledgerId = isChat(summary)
+    ? ledgerIdOf(summary)
+    : `summary\n${groupOf(summary)}`;
+  const run = plan => {
+    const ledger = plan.drafts.ledgers.get(ledgerId) ?? EMPTY_LEDGER;
+    const children = ledger.isOfChats
+      ? [A_CHAT, ...knownChildren]
+      : knownChildren;
+    const post = readPost(plan, summary, ledgerId);
+    const own = judgeNow(plan, post);
+    const last =
+      (own.isHidden || own.cause.kind === PASS.NO_RULE) &&
+      findLastHidden(summary, children);
+    const verdict = last
+      ? {...last, heldUntil: last.heldUntil > plan.now ? last.heldUntil : null}
+      : own;
+    const isLone = hasText(summary) && !hadChild(summary, children);
+    carryOut(
+      plan,
+      isLone
+        ? post
+        : {
+            ...post,
+            ledgerId: isChat(summary) ? null : ledgerId,
+            news: newsOf(summary, ledger, children),
+          },
+      verdict,
+    );
+    if (plan.entries.some(entry => entry.notificationKey === summary.key)) {
+      plan.drafts.groups.set(groupOf(summary), {children: knownChildren});
+    }
+  };
+  return {ledgerId, run};
+};
+
+const occupiedTask = summary => ({
+  run: plan => {
+    letThrough(plan, {event: summary});
+    noteChild(plan, withoutWords(summary), null);
+  },
+});
+
+const taskFor = (group, source, showing, now) => async dispatch => {
+  const summary = showing.find(event => event.isGroupSummary);
+  if (summary && showing.some(isChild)) {
+    return occupiedTask(summary);
+  }
+  if (now - summary?.postedAt < SUMMARY_WAIT && summary.postedAt <= now) {
+    return {run: plan => awaitSummary(plan, summary)};
+  }
+  const children = await dispatch(
+    attempt(LOG.SAVE_FAILED, findChildren(group, source, summary)),
+  );
+  return summary && summaryTask(summary, children ?? []);
+};
+
+/** Looks at the summaries that have had their moment, on being woken for them. */
 export const filterSummaries =
-  (posted, hiddenChildren, judge) =>
-  async (dispatch, getState, {letThrough}) => {
-    const groupKeys = new Set(
-      [...posted, ...hiddenChildren].map(each => each.groupKey),
+  wokenFor =>
+  async (dispatch, getState, {clock, memory}) => {
+    const now = Math.max(clock.now(), wokenFor);
+    const due = Array.from(memory.dueGroups).filter(
+      ([, {dueAt}]) => dueAt <= now || dueAt > now + 2 * SUMMARY_WAIT,
     );
-    const showing = await dispatch(readShade([...groupKeys]));
-    if (!showing) {
-      return;
-    }
-    const occupied = occupiedGroups(showing);
-    const lastChildren = new Map(
-      hiddenChildren.map(child => [groupOf(child), child]),
+    memory.wakeAt = null;
+    due.forEach(([group]) => memory.dueGroups.delete(group));
+    const showing = groupBy(
+      (await dispatch(readShade(due.map(([, each]) => each.groupKey)))) ?? [],
+      groupOf,
     );
-    const summaries = [
-      ...posted.filter(event => !lastChildren.has(groupOf(event))),
-      ...showing.filter(
-        event => event.isGroupSummary && lastChildren.has(groupOf(event)),
-      ),
-    ];
-    const going = [];
-    for (const summary of summaries) {
-      const group = groupOf(summary);
-      if (occupied.has(group)) {
-        letThrough.noteChildAt(summary);
-      } else {
-        going.push(
-          await dispatch(judgeSummary(summary, lastChildren.get(group), judge)),
-        );
-      }
+    const tasks = [];
+    for (const [group, source] of due) {
+      tasks.push(
+        await dispatch(taskFor(group, source, showing.get(group) ?? [], now)),
+      );
     }
-    if (going.some(Boolean)) {
-      await dispatch(removeSummaries(going.filter(Boolean)));
-    }
+    await dispatch(runAllTasks(tasks.filter(Boolean)));
+    await dispatch(wakeForGroups());
   };

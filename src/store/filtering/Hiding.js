@@ -1,67 +1,63 @@
 import {LOG} from '../../Constants';
-import {logEvent} from '../Diagnostics';
-import {backlogCounted, historyGrew} from '../StatusSlice';
+import {groupOf} from '../../rules/Events';
+import {markNotRemoved} from '../../services/history/Saving';
+import {remember} from '../../services/Memory';
+import {attempt, logEvent} from '../Diagnostics';
+import {reportUnexpected} from '../Reporting';
 
-/** Saves entries, after any that were waiting. Resolves to those safe to remove. */
-export const keepEntries =
-  entries =>
-  async (dispatch, getState, {backlog}) => {
-    if (entries.length === 0 && backlog.size() === 0) {
-      return entries;
+const takeFromShade = async ({event, verdict, until}, dispatch, services) => {
+  const {listener, clock, memory} = services;
+  const {key, postedAt} = event;
+  const hasGone = await (
+    until === null
+      ? listener.cancelNotification(key, postedAt)
+      : listener.snoozeNotification(
+          key,
+          postedAt,
+          Math.max(1, until - clock.now()),
+        )
+  ).catch(error => dispatch(reportUnexpected(error)));
+  if (hasGone) {
+    const request = {key, postedAt, verdict, doneAt: clock.now()};
+    remember(
+      memory.requests,
+      event.isGroupSummary ? groupOf(event) : key,
+      request,
+    );
+    memory.stuck.delete(key);
+  }
+  return hasGone;
+};
+
+// A summary stays for a child that has just come, which is no fault.
+const noteStayed =
+  (events, entries) =>
+  async (dispatch, getState, {history, memory}) => {
+    const stuck = events.filter(event => !event.isGroupSummary);
+    const keys = events.map(event => event.key);
+    stuck.forEach(({key}) => memory.stuck.add(key));
+    await dispatch(
+      attempt(LOG.SAVE_FAILED, () =>
+        markNotRemoved(
+          history,
+          entries.filter(entry => keys.includes(entry.notificationKey)),
+        ),
+      ),
+    );
+    if (stuck.length > 0) {
+      await dispatch(logEvent(LOG.CANCEL_FAILED, stuck.length));
     }
-    const {kept, isSaved} = await backlog.save(entries);
-    dispatch(historyGrew());
-    if (backlog.size() !== getState().status.waitingRows) {
-      dispatch(backlogCounted(backlog.size()));
-    }
-    if (!isSaved) {
-      const isFull = kept.length < entries.length;
-      await dispatch(
-        logEvent(isFull ? LOG.QUEUE_FULL : LOG.SAVE_FAILED, entries.length),
-      );
-    }
-    return kept;
   };
 
-export const saveBacklog = () => keepEntries([]);
-
-const takeFromShade = (
-  {listener, clock},
-  {notificationKey, postedAt, returnsAt},
-) =>
-  (returnsAt === null
-    ? listener.cancelNotification(notificationKey, postedAt)
-    : listener.snoozeNotification(
-        notificationKey,
-        postedAt,
-        Math.max(1, returnsAt - clock.now()),
-      )
-  ).catch(() => false);
-
-/** Cancels or snoozes the entries' notifications. Resolves to those that stayed. */
-export const removeFromShade =
-  entries => async (dispatch, getState, services) => {
-    const newest = Array.from(
-      new Map(entries.map(entry => [entry.notificationKey, entry])).values(),
-    );
-    const hasGone = await Promise.all(
-      newest.map(entry => takeFromShade(services, entry)),
-    );
-    const stayed = newest.filter((entry, i) => !hasGone[i]);
-    if (stayed.length > 0) {
-      await dispatch(logEvent(LOG.CANCEL_FAILED, stayed.length));
-    }
-    return stayed;
-  };
-
-export const markNotRemoved = entries => dispatch =>
-  entries.length > 0 &&
-  dispatch(
-    keepEntries(
-      entries.map(entry => ({...entry, isNotRemoved: true, returnsAt: null})),
-    ),
+/** Cancels or snoozes what a plan removes. Resolves to how many went. */
+export const removeFromShade = plan => async (dispatch, getState, services) => {
+  const removals = Array.from(plan.removals.values());
+  const hasGone = await Promise.all(
+    removals.map(removal => takeFromShade(removal, dispatch, services)),
   );
-
-/** Removes saved entries' notifications, and notes on its row if one stayed. */
-export const removeSaved = entries => async dispatch =>
-  dispatch(markNotRemoved(await dispatch(removeFromShade(entries))));
+  const stayed = removals.filter((_, i) => !hasGone[i]).map(each => each.event);
+  if (stayed.length > 0) {
+    await dispatch(noteStayed(stayed, plan.entries));
+  }
+  return removals.length - stayed.length;
+};

@@ -1,61 +1,102 @@
 import {LOG} from '../../Constants';
-import {expiredFilter} from '../../rules/Retention';
+import Refusal from '../../rules/Refusal';
 import {
-  compact,
-  eraseEntries,
-  eraseEntry,
+  ERASE_BATCH,
+  eraseAll,
+  eraseBatch,
+  shrinkFile,
 } from '../../services/history/Erasing';
-import {restoreEntry} from '../../services/history/Saving';
-import {reclaimSpace} from '../../services/history/Texts';
+import {countEntries} from '../../services/history/Reading';
+import {restoreEntry, reviseEntry} from '../../services/history/Saving';
 import {attempt} from '../Diagnostics';
-import {saveBacklog} from '../filtering/Hiding';
-import {selectIsReady, selectSettings} from '../Selectors';
-import {backlogCounted, historyEdited} from '../StatusSlice';
+import {requireUnlock} from '../phone/Lock';
+import {refusingFailure} from '../saved/Editing';
+import {selectSettings} from '../Selectors';
+import {historyEdited, historyErased, historyWorkEnded} from '../StatusSlice';
+import {expiredUnder, isKept, keptOf} from './Queries';
+import {finishErasing} from './Tidying';
 
-// Waiting rows go in first, so that none can bring deleted text back. Screens
-// query again even after a failure, since part of the work may have been done.
-const editHistory =
-  work =>
-  async (dispatch, getState, {history}) => {
-    await dispatch(saveBacklog());
-    await work(history).finally(() => dispatch(historyEdited()));
+const NOT_DELETED = () => 'Could not delete, so nothing was changed.';
+
+// Screens query again even after a failure, since part of the work may be done.
+const erasing =
+  (work, outcome = NOT_DELETED) =>
+  async dispatch => {
+    await dispatch(requireUnlock());
+    try {
+      return await dispatch(refusingFailure(work, outcome));
+    } finally {
+      dispatch(historyEdited());
+      await dispatch(finishErasing());
+    }
   };
 
-export const deleteEntry = entry =>
-  editHistory(history => eraseEntry(history, entry));
-
-export const undeleteEntry = entry =>
-  editHistory(history => restoreEntry(history, entry));
-
-export const deleteMatching = filter =>
-  editHistory(history => eraseEntries(history, filter));
-
-/** Clears the history, up to `lastSeq` if the user was shown a count. */
-export const clearHistory =
-  lastSeq =>
-  async (dispatch, getState, {backlog, history}) => {
-    await backlog.clear();
-    dispatch(backlogCounted(0));
-    await dispatch(deleteMatching({lastSeq}));
-    await dispatch(attempt(LOG.CLEANUP_FAILED, () => compact(history)));
-  };
-
-const purge = async (dispatch, getState, {clock, history}) => {
-  // Unread settings may say to keep everything.
-  if (!selectIsReady(getState())) {
-    return;
-  }
-  const filter = expiredFilter(
-    selectSettings(getState()).retention,
-    clock.now(),
+const undelete = (entry, clearings) =>
+  refusingFailure(
+    async (dispatch, getState, {history, memory}) => {
+      if (memory.clearings !== clearings || !dispatch(isKept(entry))) {
+        throw new Refusal('That entry has since expired or been cleared.', {
+          isFinal: true,
+        });
+      }
+      await restoreEntry(history, entry);
+      dispatch(historyEdited());
+    },
+    () => 'Could not put it back.',
   );
-  if (filter && (await eraseEntries(history, filter)) > 0) {
-    dispatch(historyEdited());
-  }
-  await reclaimSpace(history);
+
+/** Resolves to the thunk that puts it back, as it was when it went. */
+export const deleteEntry = ({seq}) =>
+  erasing(async (dispatch, getState, {history, memory}) => {
+    const entry = await reviseEntry(history, seq, () => null);
+    if (!entry) {
+      throw new Refusal('That entry is already gone.');
+    }
+    return undelete(entry, memory.clearings);
+  });
+
+/** Erases batch by batch, so that saves get their turn. Resolves to the count. */
+const eraseMatching = (filter, describeRest) => {
+  let count = 0;
+  const work = async (dispatch, getState, {history}) => {
+    const total = await countEntries(history, filter);
+    try {
+      let erased;
+      do {
+        erased = await eraseBatch(history, filter);
+        count += erased;
+        if (count < total) {
+          dispatch(historyErased(count / total));
+        }
+      } while (erased === ERASE_BATCH);
+    } finally {
+      dispatch(historyWorkEnded());
+    }
+    return count;
+  };
+  return erasing(
+    work,
+    () =>
+      `${count > 0 ? `Only ${count}` : 'Nothing'} could be deleted${describeRest}.`,
+  );
 };
 
-export const purgeExpired =
-  () =>
-  (dispatch, getState, {queues}) =>
-    queues.cleanup(() => dispatch(attempt(LOG.CLEANUP_FAILED, purge)));
+export const deleteMatching = filter => dispatch =>
+  dispatch(eraseMatching(dispatch(keptOf(filter)), ''));
+
+/** Erases at once what the retention no longer keeps. Resolves to the count. */
+export const deleteExpired = () => (dispatch, getState) =>
+  dispatch(
+    eraseMatching(
+      dispatch(expiredUnder(selectSettings(getState()).retention)),
+      ' yet, so the older entries are just out of sight',
+    ),
+  );
+
+/** All or nothing. It spares what was saved after `upTo`, from `countForDeleting`. */
+export const clearHistory = upTo =>
+  erasing(async (dispatch, getState, {history, memory}) => {
+    await eraseAll(history, upTo);
+    memory.clearings += 1;
+    await dispatch(attempt(LOG.CLEANUP_FAILED, () => shrinkFile(history)));
+  });

@@ -1,74 +1,70 @@
 import {PAGE_SIZE} from '../../Constants';
-import {fromLocal, toLocal} from '../../rules/LocalTime';
-import {expiredFilter} from '../../rules/Retention';
+import {isShorter, keptFrom} from '../../rules/Retention';
+import {datedNow} from '../../rules/Trust';
+import {countByApp} from '../../services/history/Overviews';
 import {
   countEntries,
   readEntries,
   readEntry,
+  readOldest,
 } from '../../services/history/Reading';
-import {
-  countByApp,
-  countByReason,
-  forEveryReason,
-} from '../../services/history/Totals';
+import {readLastSlot} from '../../services/history/Texts';
+import {selectIsReady, selectMarks, selectSettings} from '../Selectors';
 
-export const loadEntries =
-  (filter, limit = PAGE_SIZE) =>
-  (dispatch, getState, {history}) =>
-    readEntries(history, filter, limit);
+const cutoffOf =
+  retention =>
+  (dispatch, getState, {clock}) =>
+    keptFrom(retention, datedNow(selectMarks(getState()).trust, clock.now()));
+
+/** The filter, less what has expired and is waiting to be erased. */
+export const keptOf = filter => (dispatch, getState) => ({
+  ...filter,
+  // Unread settings may say to keep everything.
+  hiddenFrom: selectIsReady(getState())
+    ? dispatch(cutoffOf(selectSettings(getState()).retention))
+    : null,
+});
+
+export const isKept = entry => dispatch =>
+  entry.hiddenAt >= dispatch(keptOf({})).hiddenFrom;
+
+export const expiredUnder = retention => dispatch => ({
+  hiddenBefore: dispatch(cutoffOf(retention)) ?? 0,
+});
+
+/** Makes a thunk creator of a history function that takes a filter. */
+export const overKept =
+  read =>
+  (filter, ...rest) =>
+  async (dispatch, getState, {history}) =>
+    read(history, dispatch(keptOf(filter)), ...rest);
+
+export const loadEntries = overKept((history, filter, limit = PAGE_SIZE) =>
+  readEntries(history, filter, limit),
+);
+export const loadOldest = overKept(readOldest);
+export const countMatching = overKept(countEntries);
+export const loadAppTotals = overKept(countByApp);
 
 export const loadEntry =
   seq =>
-  (dispatch, getState, {history}) =>
-    readEntry(history, seq);
+  async (dispatch, getState, {history}) => {
+    const entry = await readEntry(history, seq);
+    return entry && dispatch(isKept(entry)) ? entry : null;
+  };
 
-export const countMatching =
+/** The `count`, and the `upTo` with which a deletion spares whatever comes later. */
+export const countForDeleting =
   filter =>
-  (dispatch, getState, {history}) =>
-    countEntries(history, filter);
+  async (dispatch, getState, {history}) => {
+    const upTo = await readLastSlot(history);
+    return {upTo, count: await dispatch(countMatching({...filter, upTo}))};
+  };
 
-/** How many entries this retention would delete now. */
+/** How many entries a change to this retention would delete now. */
 export const countExpiring =
   retention =>
-  async (dispatch, getState, {clock, history}) => {
-    const filter = expiredFilter(retention, clock.now());
-    return filter ? (await countEntries(history, filter)).count : 0;
-  };
-
-export const loadAppTotals =
-  () =>
-  (dispatch, getState, {history}) =>
-    countByApp(history, forEveryReason());
-
-// The midnights around the last `count` local days.
-const dayEdges = ({now, utcOffset}, count) => {
-  const first = toLocal(now(), utcOffset).day + 1 - count;
-  const edges = Array.from({length: count + 1}, (_, i) =>
-    fromLocal(first + i, 0, utcOffset),
-  );
-  return {first, edges};
-};
-
-export const countToday =
-  () =>
-  (dispatch, getState, {clock, history}) => {
-    const [from, before] = dayEdges(clock, 1).edges;
-    return countEntries(history, {from, before});
-  };
-
-/** The last seven local days, today last, and the apps hidden in them. */
-export const loadWeek =
-  () =>
-  async (dispatch, getState, {clock, history}) => {
-    const {first, edges} = dayEdges(clock, 7);
-    const [reasons, apps] = await Promise.all([
-      countByReason(history, edges),
-      countByApp(history, forEveryReason(edges[0], edges[7])),
-    ]);
-    const days = reasons.map((counts, i) => ({
-      day: first + i,
-      counts,
-      total: Object.values(counts).reduce((sum, count) => sum + count, 0),
-    }));
-    return {days, apps};
-  };
+  async (dispatch, getState, {history}) =>
+    isShorter(retention, selectSettings(getState()).retention)
+      ? countEntries(history, dispatch(expiredUnder(retention)))
+      : 0;

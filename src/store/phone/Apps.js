@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {LOG, OWN_PACKAGE} from '../../Constants';
 import {byPackage, DEFAULT_RULE} from '../../rules/AppRules';
-import {foldFields, foldText} from '../../rules/Folding';
+import {searchAmong} from '../../rules/Search';
 import {attempt} from '../Diagnostics';
 import {selectAppRules, selectSeenApps} from '../Selectors';
 import {appsListed} from '../StatusSlice';
@@ -26,14 +26,8 @@ export const selectApps = createSelector(
   },
 );
 
-export const searchApps = (apps, search) => {
-  const term = foldText(search);
-  return term
-    ? apps.filter(app =>
-        foldFields([app.label, app.packageName]).includes(term),
-      )
-    : apps;
-};
+export const searchApps = (apps, search) =>
+  searchAmong(apps, search, app => `${app.label}\n${app.packageName}`);
 
 export const selectAppsByPackage = createSelector(selectApps, byPackage);
 export const selectRulesByPackage = createSelector(selectAppRules, byPackage);
@@ -43,12 +37,3 @@ export const selectIconOf = (state, packageName) =>
 
 export const selectRuleOf = (state, packageName) =>
   selectRulesByPackage(state).get(packageName) ?? DEFAULT_RULE;
-
-/** The rules of the apps still on the phone, under their present names. */
-export const selectListedRules = createSelector(
-  [selectApps, selectRulesByPackage],
-  (apps, rules) =>
-    apps
-      .filter(app => rules.has(app.packageName))
-      .map(({packageName, label}) => ({...rules.get(packageName), label})),
-);

@@ -1,25 +1,32 @@
 import {expireSessions, thenSyncFocus} from '../edits/Sessions';
-import {saveBacklog} from '../filtering/Hiding';
-import {purgeExpired} from '../history/Erasing';
+import {checkSaving, tidyHistory} from '../history/Tidying';
 import {awaitValues} from '../saved/Loading';
+import {followClock} from '../saved/Time';
+import {storeNotes} from '../saved/Writing';
 import {appEntered, appLeft, clockChanged} from '../StatusSlice';
 import {loadApps} from './Apps';
-import {checkListener} from './Connection';
+import {keepConnected} from './Connection';
+import {checkScreenLock} from './Lock';
+import {checkReminder} from './Reminders';
 
 /** Brings everything up to date as the app comes to the front. */
 export const openApp = () => async dispatch => {
   dispatch(appEntered());
   dispatch(clockChanged());
   await dispatch(awaitValues());
-  await dispatch(checkListener());
+  await dispatch(followClock());
+  await dispatch(checkScreenLock());
+  await dispatch(keepConnected());
   await Promise.all(
     [
       loadApps(),
       thenSyncFocus(expireSessions()),
-      saveBacklog(),
-      purgeExpired(),
+      checkReminder(),
+      checkSaving(),
+      tidyHistory(),
     ].map(dispatch),
   );
+  await dispatch(storeNotes());
 };
 
 /** Follows the phone while there are screens. Returns the function that stops. */
@@ -31,6 +38,7 @@ export const watchPhone =
         dispatch(isInFront ? openApp() : appLeft()),
       ),
       system.onClockChange(() => dispatch(clockChanged())),
+      () => dispatch(appLeft()),
     ];
     dispatch(openApp());
     return () => stops.forEach(stop => stop());

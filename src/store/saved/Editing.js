@@ -1,11 +1,10 @@
 import {LOG, STORAGE} from '../../Constants';
 import Refusal from '../../rules/Refusal';
 import {isDeviceFailure} from '../../services/Failures';
-import {writeValues} from '../../services/StoredValues';
-import {logEvent, reportUnexpected} from '../Diagnostics';
-import {valuesChanged} from '../SavedSlice';
+import {logEvent} from '../Diagnostics';
 import {selectStorage} from '../Selectors';
 import {awaitValues} from './Loading';
+import {showThenStore, storeNotes, storeThenShow} from './Writing';
 
 const LOCKED = {
   [STORAGE.UNREADABLE]:
@@ -14,60 +13,56 @@ const LOCKED = {
     'Your data is from a newer Feltbell. Update the app to change it.',
 };
 
+/** Runs a thunk that writes for the user, and says so if the phone would not. */
+export const refusingFailure = (thunk, outcome) => async dispatch => {
+  try {
+    return await dispatch(thunk);
+  } catch (error) {
+    if (!isDeviceFailure(error)) {
+      throw error;
+    }
+    await dispatch(logEvent(LOG.WRITE_FAILED));
+    throw new Refusal(`${outcome()} Check that the phone has free space.`, {
+      cause: error,
+    });
+  }
+};
+
 /**
- * Stores the values that `change(saved, now)` returns, if any, and only then
- * shows them. Edits take turns, so each starts from the result of the last.
+ * Applies the values that `change(saved, now)` returns. Edits take turns, so
+ * each starts from the result of the last. One is refused if it cannot be stored,
+ * unless it must work `atOnce`.
  */
-export const editValues =
-  change =>
-  async (dispatch, getState, {clock, keyValue, queues}) => {
-    dispatch(awaitValues());
-    try {
-      await queues.values(async () => {
+export const editValues = (change, {atOnce} = {}) =>
+  refusingFailure(
+    async (dispatch, getState, {clock, queues}) => {
+      dispatch(awaitValues());
+      await queues.values(() => {
         const storage = selectStorage(getState());
         if (storage !== STORAGE.READY) {
           throw new Refusal(LOCKED[storage]);
         }
         const values = change(getState().saved, clock.now());
-        if (values) {
-          await writeValues(keyValue, values);
-          dispatch(valuesChanged(values));
-        }
+        return dispatch((atOnce ? showThenStore : storeThenShow)(values));
       });
-    } catch (error) {
-      if (!isDeviceFailure(error)) {
-        throw error;
-      }
-      await dispatch(logEvent(LOG.WRITE_FAILED));
-      throw new Refusal(
-        'Could not save, so nothing was changed. Check that the phone has free space.',
-      );
-    }
-  };
-
-/** An edit that nobody asked for, so nobody is told if it is turned down. */
-export const editQuietly = change => dispatch =>
-  dispatch(editValues(change)).catch(error =>
-    dispatch(reportUnexpected(error)),
+      await dispatch(storeNotes());
+    },
+    () => 'Could not save, so nothing was changed.',
   );
-
-export const setMarks = fields =>
-  editQuietly(({marks}) => ({marks: {...marks, ...fields}}));
 
 /**
  * An edit that can change a verdict. It marks the moment, so that catching up
- * spares what was let through before, even if the clock has been set back.
+ * spares what was let through before.
  */
 export const editRules =
-  change =>
-  (dispatch, getState, {clock, letThrough}) =>
+  (change, options) =>
+  (dispatch, getState, {clock}) =>
     dispatch(
-      editValues((saved, now) => ({
-        ...change(saved, now),
-        marks: {
-          ...saved.marks,
-          rulesChangedAt: Math.max(now, letThrough.latest()),
-          zone: clock.zone(),
-        },
-      })),
+      editValues((saved, now) => {
+        const {marks = saved.marks, ...values} = change(saved, now);
+        return {
+          ...values,
+          marks: {...marks, rulesChangedAt: now, zone: clock.zone()},
+        };
+      }, options),
     );

@@ -1,0 +1,111 @@
+import {DAY, SHORT_SNOOZE} from '../../Constants';
+import {toEntry} from '../../rules/Entries';
+import {isChild, isPersistent} from '../../rules/Events';
+import {canSnooze} from '../../rules/Holding';
+import {newHold} from '../../rules/Holds';
+import {datedNow} from '../../rules/Trust';
+import {awaitSummary, noteChild} from './Plan';
+
+// What can become of a post, as changes to a plan.
+
+export const letThrough = (plan, {event, ledgerId, news}) => {
+  const {showing, holds, ledgers} = plan.drafts;
+  if (ledgerId) {
+    ledgers.set(ledgerId, news.ledgerAfter({isSaved: false}));
+  }
+  showing.set(event.key, event.postedAt);
+  holds.delete(event.key);
+  plan.removals.delete(event.key);
+  if (isChild(event)) {
+    noteChild(plan, event, null);
+  }
+};
+
+const takeAway = (plan, {event, hold}, verdict, nextHold) => {
+  const {showing, holds} = plan.drafts;
+  showing.delete(event.key);
+  if (nextHold) {
+    const {heldAt = plan.now, isAway = false} = hold ?? {};
+    holds.set(event.key, newHold(event, {heldAt, isAway, ...nextHold}));
+  } else {
+    holds.delete(event.key);
+  }
+  plan.removals.set(event.key, {
+    event,
+    verdict,
+    until: nextHold?.heldUntil ?? null,
+  });
+  if (isChild(event)) {
+    noteChild(plan, event, verdict);
+    awaitSummary(plan, event);
+  }
+};
+
+// It cannot be saved, so Android keeps it until it can.
+const putOff = (plan, post, verdict) => {
+  const {ledgerId, hold, news} = post;
+  if (ledgerId) {
+    plan.drafts.ledgers.set(ledgerId, news.ledgerAfter({isSaved: false}));
+  }
+  takeAway(plan, post, verdict, {
+    heldUntil: plan.now + SHORT_SNOOZE,
+    isPromised: hold?.isPromised ?? false,
+    savedMark: hold?.savedMark ?? null,
+  });
+};
+
+// A ledger that has not changed is stored once a day, to show that it is in use.
+const keepLedger = (plan, {ledgerId, news}, hiddenAt, isHeld) => {
+  const ledger = news.ledgerAfter({isSaved: true, isHeld});
+  const isDue =
+    news.unsaved || !news.isStale || Math.abs(hiddenAt - ledger.storedAt) > DAY;
+  const kept = isDue ? {...ledger, storedAt: hiddenAt} : ledger;
+  plan.drafts.ledgers.set(ledgerId, kept);
+  if (isDue) {
+    plan.ledgersToStore.set(ledgerId, kept);
+  }
+};
+
+const saveAndTake = (plan, post, verdict) => {
+  const {event, ledgerId, hold, news} = post;
+  const {now} = plan;
+  const hiddenAt = datedNow(plan.marks.trust, now);
+  const isPromised = verdict.heldUntil !== null;
+  // Android ignores a cancel of a persistent notification.
+  const returnsAt =
+    verdict.heldUntil ?? (isPersistent(event) ? now + SHORT_SNOOZE : null);
+  if (news.unsaved) {
+    const entry = toEntry(news.unsaved, verdict.cause, {
+      now,
+      hiddenAt,
+      returnsAt,
+    });
+    entry.isReturn = Boolean(hold?.isAway && hold.savedMark);
+    entry.mayRepeat = news.mayRepeat;
+    entry.isSweptUp = Boolean(post.isSweptUp);
+    plan.entries.push(entry);
+  }
+  if (ledgerId) {
+    keepLedger(plan, post, hiddenAt, isPromised);
+  }
+  takeAway(
+    plan,
+    post,
+    verdict,
+    returnsAt && {heldUntil: returnsAt, isPromised, savedMark: news.postMark},
+  );
+};
+
+/** Carries out a verdict, as far as that loses nothing. False if the post stays. */
+export const carryOut = (plan, post, verdict) => {
+  const isUnsafe = post.news.unsaved && !plan.canSave;
+  const needsSnooze = isUnsafe || post.event.isOngoing;
+  const goes =
+    verdict.isHidden && (!needsSnooze || canSnooze(post.event, plan.rules));
+  if (goes) {
+    (isUnsafe ? putOff : saveAndTake)(plan, post, verdict);
+  } else {
+    letThrough(plan, post);
+  }
+  return goes;
+};

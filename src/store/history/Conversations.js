@@ -1,0 +1,87 @@
+import {MAX_BADGE_COUNT, PAGE_SIZE} from '../../Constants';
+import {chatIdOf} from '../../rules/Events';
+import {sumOf, unique} from '../../rules/Lists';
+import {endedSpells} from '../../rules/Recap';
+import {countUnreadIn, readThreads} from '../../services/history/Overviews';
+import {countByThread} from '../../services/history/Reading';
+import {readLastSlot} from '../../services/history/Texts';
+import {loadEntries, loadEntry, loadOldest, overKept} from './Queries';
+
+const SENDERS_FROM = 10;
+
+const loadCounts = overKept(countByThread);
+
+/** The filter for what the recap covers, read or not. */
+const recapFilter =
+  () =>
+  (dispatch, getState, {clock}) =>
+    endedSpells(getState().saved, clock.now(), clock.utcOffset);
+
+const describeThread =
+  (filter, {thread, size, firstAt}) =>
+  async dispatch => {
+    const latest = await dispatch(
+      loadEntries({...filter, thread, isUnread: true}, SENDERS_FROM),
+    );
+    const messages = latest.flatMap(entry => entry.messages.slice().reverse());
+    return {
+      entry: latest[0],
+      count: size,
+      senders: unique(messages.map(each => each.sender).filter(Boolean)),
+      filter: {...filter, thread, from: firstAt},
+    };
+  };
+
+/**
+ * "While you were away": its `count` of entries, its `size` in messages, and a
+ * row for each of its latest `limit` threads.
+ */
+export const loadRecap =
+  limit =>
+  async (dispatch, getState, {history}) => {
+    const filter = dispatch(recapFilter());
+    const upTo = await readLastSlot(history);
+    const threads = await dispatch(loadCounts({...filter, isUnread: true}));
+    const rows = await Promise.all(
+      threads
+        .slice(0, limit)
+        .map(each => dispatch(describeThread(filter, each))),
+    );
+    return {
+      filter: {...filter, upTo},
+      count: sumOf(threads, each => each.count),
+      size: sumOf(threads, each => each.size),
+      threadCount: threads.length,
+      rows: rows.filter(row => row.entry),
+    };
+  };
+
+/** A row for each of the latest `limit` threads, with its unread `count`. */
+export const loadConversations = limit => async dispatch => {
+  const entries = await dispatch(overKept(readThreads)({}, limit));
+  const counts = await dispatch(
+    overKept(countUnreadIn)(
+      {},
+      entries.map(entry => entry.thread),
+      MAX_BADGE_COUNT + 1,
+    ),
+  );
+  return entries.map(entry => ({
+    entry,
+    count: counts.get(entry.thread),
+    filter: {thread: entry.thread},
+  }));
+};
+
+/** The latest other chat with something unread, as its last entry; null if none. */
+export const findNextUnread = thread => async dispatch =>
+  (await dispatch(loadConversations(4 * PAGE_SIZE))).find(
+    ({entry, count}) => count > 0 && entry.thread !== thread && chatIdOf(entry),
+  )?.entry ?? null;
+
+/** The entry that a transcript opens at: this one, the first unread, or the last. */
+export const findOpening = (thread, seq) => async dispatch =>
+  (seq && (await dispatch(loadEntry(seq)))) ||
+  (await dispatch(loadOldest({thread, isUnread: true}, 1)))[0] ||
+  (await dispatch(loadEntries({thread}, 1)))[0] ||
+  null;
