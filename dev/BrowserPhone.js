@@ -5,10 +5,11 @@ import sqliteUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import {handleSignals} from '../src/store/filtering/Signals';
 import {createStore} from '../src/store/Store';
 import {createDatabase} from '../test/Database';
+import {createLock} from '../test/Lock';
 import {createPhone} from '../test/Phone';
 import {createPhoneState} from '../test/PhoneState';
 import files from './BrowserFiles';
-import {drawSampleApps} from './samples/Apps';
+import {drawSampleApps} from './samples/Icons';
 
 const SAVE_DELAY = 20;
 const LONGEST_RUN = 50;
@@ -19,18 +20,23 @@ export const startBrowserPhone = async () => {
     initSqlJs({locateFile: () => sqliteUrl}),
     disk.getMany(['phone', 'history']),
   ]);
-  const state =
-    savedState ??
-    createPhoneState({
-      apps: drawSampleApps(),
-      zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    });
+  const state = createPhoneState({
+    apps: drawSampleApps(),
+    zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ...savedState,
+  });
+  const prompt = {answer: null};
+  const askOwner = () =>
+    new Promise(resolve => (prompt.answer = resolve)).finally(
+      () => (prompt.answer = null),
+    );
   const database = createDatabase(SQL, savedFile);
   const phone = createPhone({
     app: {createStore, handleSignals},
     state,
     database,
     files,
+    lock: createLock({state, askOwner}),
     keyValue: {
       getMany: keys => AsyncStorage.getMany(keys),
       setMany: entries => AsyncStorage.setMany(entries),
@@ -43,7 +49,7 @@ export const startBrowserPhone = async () => {
   let lastPause = 0;
   phone.faults.before = async call => {
     if (
-      call === 'database.query' &&
+      call.startsWith('database.query') &&
       performance.now() - lastPause > LONGEST_RUN
     ) {
       await new Promise(resolve => setTimeout(resolve));
@@ -86,5 +92,5 @@ export const startBrowserPhone = async () => {
     await AsyncStorage.setMany(next.values);
   };
 
-  return {...phone, saveSoon, replace};
+  return {...phone, prompt, saveSoon, replace};
 };

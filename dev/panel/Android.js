@@ -1,5 +1,6 @@
 import React, {useCallback, useEffect, useReducer, useState} from 'react';
 import {AWKWARD_PRESETS} from '../samples/Presets';
+import ChatCard from './ChatCard';
 import ClockCard from './ClockCard';
 import {Buttons, Card} from './Controls';
 import FaultsCard from './FaultsCard';
@@ -7,6 +8,7 @@ import PhoneCard from './PhoneCard';
 import PostCard from './PostCard';
 import ShadeCard from './ShadeCard';
 import SystemScreen from './SystemScreen';
+import UnlockPrompt from './UnlockPrompt';
 
 const showTime = ({clock, state}) =>
   new Date(clock.now()).toLocaleString('en-GB', {
@@ -58,9 +60,10 @@ const Android = ({phone}) => {
     <>
       <div className="frame" aria-hidden>
         <span>{showTime(phone)}</span>
-        <span>{phone.state.isMuted && 'Muted'}</span>
+        <span>{phone.isMuted() && 'Muted'}</span>
       </div>
       {phone.state.opened && <SystemScreen {...props} />}
+      {phone.prompt.answer && <UnlockPrompt {...props} />}
       <button
         type="button"
         className="handle"
@@ -76,6 +79,7 @@ const Android = ({phone}) => {
         <p>The app is the real Feltbell. This panel plays Android.</p>
         <div className="cards">
           <ShadeCard {...props} />
+          <ChatCard {...props} />
           <PostCard {...props} />
           <Card title="Awkward notifications">
             <Buttons actions={AWKWARD_PRESETS} play={play} />

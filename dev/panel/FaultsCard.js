@@ -1,7 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import React from 'react';
-import {STORAGE_FORMAT} from '../../src/Constants';
+import {VALUES_FORMAT} from '../../src/services/values/Migrations';
+import {loadEntries} from '../../src/store/history/Queries';
 import {
   CANCELS,
+  damagePage,
   dieAfter,
   DRAWING,
   fail,
@@ -25,9 +28,17 @@ const storeKeywords = json => async phone => {
 const ACCIDENTS = {
   'Die after the next save': phone => dieAfter(phone, WRITES),
   'Die after the next cancel': phone => dieAfter(phone, CANCELS),
+  'Damage a page of History': async phone => {
+    const [entry] = await phone.run(loadEntries({}, 1));
+    if (entry) {
+      damagePage(phone.database, entry.appLabel);
+      phone.killApp();
+    }
+  },
+  'Lose the stored values': phone => AsyncStorage.clear().then(phone.killApp),
   'Damage the stored keywords': storeKeywords('{"format":'),
   'Keywords from a newer version': storeKeywords(
-    JSON.stringify({format: STORAGE_FORMAT + 1}),
+    JSON.stringify({format: VALUES_FORMAT + 1}),
   ),
 };
 

@@ -6,7 +6,7 @@ const ACTIONS = {
   'Load a sample week': loadSampleWeek,
   Reboot: phone => phone.reboot(),
   'Kill the app': phone => phone.killApp(),
-  'Reopen the app': phone => phone.setInFront(true),
+  'Reopen the app': phone => [false, true].forEach(phone.setInFront),
   Reset: phone => phone.replace().then(() => window.location.reload()),
 };
 
@@ -28,6 +28,16 @@ const PhoneCard = ({phone, play}) => {
         isOn={state.reminder.isAllowed}
         onChange={isAllowed =>
           play(() => Object.assign(state.reminder, {isAllowed}))
+        }
+      />
+      <Switch
+        label="Screen lock is set"
+        isOn={state.lock.hasScreenLock}
+        onChange={hasScreenLock =>
+          play(() => {
+            Object.assign(state.lock, {hasScreenLock});
+            phone.setInFront(true);
+          })
         }
       />
       <Form

@@ -4,7 +4,7 @@ import {Card} from './Controls';
 const SHOWN = 30;
 
 const ShadeCard = ({phone, play}) => {
-  const {apps, shade, snoozed, reminder, tile, isMuted} = phone.state;
+  const {apps, shade, snoozed, reminder, tile} = phone.state;
   const iconOf = ({packageName}) =>
     apps.find(app => app.packageName === packageName)?.icon;
   return (
@@ -53,7 +53,7 @@ const ShadeCard = ({phone, play}) => {
       </ul>
       <p>
         {shade.size} showing · {snoozed.size} snoozed · Sounds{' '}
-        {isMuted ? 'muted' : 'on'}
+        {phone.isMuted() ? 'muted' : 'on'}
       </p>
     </Card>
   );

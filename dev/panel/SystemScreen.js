@@ -15,9 +15,9 @@ const SCREENS = {
     'Battery optimisation',
     'On a phone, Feltbell can be left unrestricted here.',
   ],
-  notificationSettings: app => [
+  notificationSettings: (app, {conversationId, channelId}) => [
     `${app} notifications`,
-    `On a phone, ${app} can be set to Silent here.`,
+    `On a phone, ${conversationId ?? channelId ?? app} can be set to Silent here.`,
   ],
   conversation: app => [app, 'Opened at the original conversation.'],
   app: app => [app, 'Opened at its first screen.'],
@@ -28,7 +28,10 @@ const SystemScreen = ({phone, play}) => {
   const {state} = phone;
   const {screen, packageName} = state.opened;
   const app = state.apps.find(each => each.packageName === packageName);
-  const [title, text] = SCREENS[screen](app?.label ?? packageName);
+  const [title, text] = SCREENS[screen](
+    app?.label ?? packageName,
+    state.opened,
+  );
 
   useEffect(() => {
     const cover = isCovered => {

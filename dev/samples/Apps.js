@@ -1,5 +1,3 @@
-import {ICON_FONT} from '../Fonts';
-
 const app = (label, glyph, color) => ({
   packageName: `example.${label.toLowerCase().replaceAll(' ', '')}`,
   label,
@@ -21,34 +19,6 @@ export const APPS = {
   food: app('Forkful', 'restaurant', '#C62828'),
   weather: app('Brolly', 'cloud', '#0277BD'),
 };
-
-const SIZE = 120;
-
-const drawIcon = ({glyph, color}) => {
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width: SIZE,
-    height: SIZE,
-  });
-  const pen = canvas.getContext('2d');
-  pen.fillStyle = color;
-  pen.arc(SIZE / 2, SIZE / 2, SIZE / 2, 0, 2 * Math.PI);
-  pen.fill();
-  Object.assign(pen, {
-    fillStyle: '#FFFFFF',
-    font: `64px ${ICON_FONT}`,
-    textAlign: 'center',
-    textBaseline: 'middle',
-  });
-  pen.fillText(glyph, SIZE / 2, SIZE / 2);
-  return canvas.toDataURL().split(',')[1];
-};
-
-export const drawSampleApps = () =>
-  Object.values(APPS).map(each => ({
-    packageName: each.packageName,
-    label: each.label,
-    icon: drawIcon(each),
-  }));
 
 /** Posts from a sample app, under a new key unless one is given. */
 export const postFrom = (phone, {packageName}, fields) =>

@@ -16,16 +16,6 @@ const MAIL_GROUP = [
   },
 ];
 
-export const GROUP_CHAT = {
-  title: 'Year 4 parents',
-  text: 'Thanks, see you there',
-  messages: [
-    {sender: 'School office', text: 'Pickup is at 3 today'},
-    {sender: 'School office', text: 'Please use Gate B'},
-    {sender: 'Class rep', text: 'Thanks, see you there'},
-  ],
-};
-
 export const EVERYDAY_PRESETS = {
   'Chat message': one(APPS.chat, {
     title: 'Book club',
@@ -59,7 +49,16 @@ export const EVERYDAY_PRESETS = {
     text: 'Time to get up',
     category: 'alarm',
   }),
-  'Group chat': one(APPS.chat, GROUP_CHAT),
+  'Medicine reminder': one(APPS.clock, {
+    title: 'Lunchtime',
+    text: 'One tablet with food',
+    category: 'reminder',
+  }),
+  'Work mail': one(APPS.mail, {
+    title: 'Finance',
+    text: 'Expenses are due on Friday',
+    profile: '10',
+  }),
 };
 
 export const AWKWARD_PRESETS = {
@@ -72,6 +71,7 @@ export const AWKWARD_PRESETS = {
     text: 'Stay indoors',
     isFullScreen: true,
   }),
+  'No text': one(APPS.game, {}),
   'Withheld code': one(APPS.bank, {
     text: 'Sensitive notification content hidden',
     isRedacted: true,

@@ -1,22 +1,26 @@
-import {ACTION, EVERY_DAY, MINUTE, MODE, WEEKDAYS} from '../../src/Constants';
+import {
+  ACTION,
+  DAY,
+  EVERY_DAY,
+  HOUR,
+  MINUTE,
+  MODE,
+  PART,
+  PART_MODE,
+  WEEKDAYS,
+} from '../../src/Constants';
 import {findDuplicate} from '../../src/rules/Keywords';
 import {fromLocal, toLocal} from '../../src/rules/LocalTime';
-import {
-  saveKeyword,
-  saveSchedule,
-  setAppRules,
-} from '../../src/store/edits/RuleEdits';
+import {setAppRules, setPartMode} from '../../src/store/edits/AppEdits';
+import {saveKeywords, saveSchedule} from '../../src/store/edits/RuleEdits';
 import {startFocus, stopFocus} from '../../src/store/edits/Sessions';
-import {
-  dismissRecap,
-  loadRecap,
-  markHistorySeen,
-} from '../../src/store/history/Unseen';
+import {markAllRead} from '../../src/store/history/Unread';
+import {followClock} from '../../src/store/saved/Time';
 import {selectKeywords} from '../../src/store/Selectors';
-import {APPS, postFrom} from './Apps';
-import {GROUP_CHAT} from './Presets';
+import {APPS} from './Apps';
+import {createBusyPhone} from './BusyPhone';
 
-const {bank, chat, food, game, mail, news, shop, social, work} = APPS;
+const {bank, chat, food, game, news, shop, social, work} = APPS;
 const names = (...apps) => apps.map(app => app.packageName);
 
 const RULES = [
@@ -37,10 +41,19 @@ const RULES = [
   setAppRules(names(bank), {isPriority: true}),
   setAppRules(names(game), {mode: MODE.BLOCK}),
   setAppRules(names(work), {mode: MODE.QUIET_ONLY}),
-  setAppRules(names(news, social), {
+  setAppRules(names(chat, news, social), {
     mode: MODE.QUIET_ONLY,
     scheduleIds: ['sample-night'],
   }),
+  setPartMode(
+    {
+      packageName: chat.packageName,
+      kind: PART.CHAT,
+      id: 'chat-family',
+      label: 'Family',
+    },
+    PART_MODE.PRIORITY,
+  ),
 ];
 
 const KEYWORDS = [
@@ -50,115 +63,60 @@ const KEYWORDS = [
   {text: 'Urgent', action: ACTION.ALLOW},
 ];
 
-// The hour, the app, the title and texts to take turns with.
-const ROUTINE = [
-  [
-    0.7,
-    social,
-    'Allotment society',
-    ['12 new photos of the open day', 'Three people liked your post'],
-  ],
-  [
-    6.2,
-    news,
-    'Morning briefing',
-    ['Bridge reopens after repairs', 'Library to open on Sundays'],
-  ],
-  [
-    8.4,
-    game,
-    'Your lives are full',
-    ['Come back and beat level 84', 'A daily gift is waiting'],
-  ],
-  [
-    11.8,
-    food,
-    'Hungry yet?',
-    ['Lunch offer: two bowls for one', 'Your discount ends at two'],
-  ],
-  [
-    13.1,
-    shop,
-    'Picked for you',
-    ['The winter sale starts now', 'An offer on walking boots'],
-  ],
-  [
-    15.6,
-    mail,
-    'Garden centre',
-    ['A discount on spring bulbs', 'Members’ sale this weekend'],
-  ],
-  [17.3, game, 'New tournament', ['Your team needs 300 more pebbles']],
-  [
-    19.2,
-    work,
-    'Design review',
-    ['Two comments on the spring plan', 'Moved to Thursday at ten'],
-  ],
-  [
-    22.6,
-    social,
-    'Running club',
-    ['Sunday’s route has been posted', 'New poll: where to eat after'],
-  ],
-  [23.3, news, 'Late edition', ['Council backs the new cycle lane']],
-];
+const DAYS = 7;
+const MEAN_GAP = 11 * MINUTE;
+const LAST_FOCUS = 2 * HOUR;
+const SHOWN_FOR = 30 * MINUTE;
 
-const DURING_FOCUS = [
-  [work, {title: 'Stand-up notes', text: 'You have two new tasks'}],
-  [mail, {title: 'Water company', text: 'Your invoice is ready'}],
-  [chat, GROUP_CHAT],
-];
+// Each step is `[instant, act]`. It ends on a busy Focus that is yet to be read.
+const planWeek = (phone, now) => {
+  const busy = createBusyPhone({seed: 'week'});
+  const today = toLocal(now, phone.clock.utcOffset).day;
+  const focusAt = now - LAST_FOCUS - SHOWN_FOR;
+  const steps = [
+    [focusAt - 1, () => phone.run(markAllRead())],
+    [focusAt, () => phone.run(startFocus(null))],
+    [focusAt + LAST_FOCUS, () => phone.run(stopFocus())],
+  ];
+  for (let day = today - DAYS + 1; day < today; day += 1) {
+    const at = fromLocal(day, 570, phone.clock.utcOffset);
+    steps.push([at, () => phone.run(startFocus(null))]);
+    steps.push([at + LAST_FOCUS, () => phone.run(stopFocus())]);
+  }
+  const post = () => busy.next(phone.clock.now()).forEach(phone.post);
+  for (let at = now - DAYS * DAY; at < now;) {
+    steps.push([at, post]);
+    at += Math.ceil((busy.random() * 2 * MEAN_GAP) / (at > focusAt ? 6 : 1));
+  }
+  return steps.sort(([a], [b]) => a - b);
+};
 
-const planDay = (phone, day) => [
-  ...ROUTINE.filter((_, i) => (day * 3 + i) % 7 < 7 - (day % 3) * 1.5).map(
-    ([hour, app, title, texts]) => [
-      hour,
-      () => postFrom(phone, app, {title, text: texts[day % texts.length]}),
-    ],
-  ),
-  [9.5, () => phone.run(startFocus(25))],
-  ...DURING_FOCUS.slice(day % 2).map(([app, fields], i) => [
-    9.6 + i / 10,
-    () => postFrom(phone, app, fields),
-  ]),
-  [9.9, () => phone.run(stopFocus())],
-];
-
-/** Adds sample rules, then lives through the last seven days under them. */
-export const loadSampleWeek = async phone => {
-  const {clock} = phone;
-  const now = clock.now();
-  const today = toLocal(now, clock.utcOffset).day;
-  phone.grantAccess();
+const addRules = phone => {
   const keywords = selectKeywords(phone.getStore().getState());
   const newWords = KEYWORDS.filter(
     keyword => !findDuplicate(keyword, keywords),
   );
-  await Promise.all([...RULES, ...newWords.map(saveKeyword)].map(phone.run));
+  return Promise.all([...RULES, saveKeywords(newWords)].map(phone.run));
+};
+
+/** Adds sample rules, then lives through the last seven days under them. */
+export const loadSampleWeek = async phone => {
+  const now = phone.clock.now();
+  phone.grantAccess();
   phone.setInFront(false);
-
-  const catchUp = async () => {
-    await phone.run(dismissRecap((await phone.run(loadRecap())).spans));
-    await phone.run(markHistorySeen());
-  };
-  const steps = [6, 5, 4, 3, 2, 1, 0]
-    .map(daysAgo => today - daysAgo)
-    .flatMap(day =>
-      planDay(phone, day).map(([hour, act]) => ({
-        at: fromLocal(day, Math.round(hour * 60), clock.utcOffset),
-        act,
-      })),
-    )
-    .filter(({at}) => at < now)
-    .sort((a, b) => a.at - b.at);
-  steps.splice(-9, 0, {at: steps.at(-9).at - MINUTE, act: catchUp});
-
-  for (const {at, act} of steps) {
+  // The app trusts a clock that has been set back once it has run for a day.
+  const leadIn = [3, 2, 1].map(days => [
+    now - (DAYS + 2 * days) * DAY,
+    () => phone.run(followClock()),
+  ]);
+  await addRules(phone);
+  for (const [at, act] of [...leadIn, ...planWeek(phone, now)]) {
     phone.setTime(at);
-    const posted = await act();
+    phone.state.shade.forEach(
+      ({key, postedAt}) => at - postedAt > SHOWN_FOR && phone.dismiss(key),
+    );
+    await act();
     await phone.settle();
-    phone.dismiss(posted?.key);
   }
   phone.setTime(now);
   phone.setInFront(true);
