@@ -9,6 +9,7 @@ import {
 import {SafeAreaView} from 'react-native-safe-area-context';
 import shared, {usePalette} from '../Styles';
 import Button from './Button';
+import {isSecondTap} from './DoubleTaps';
 import Surface from './Surface';
 
 /** Shown while mounted. Back and a tap outside close it. Its child scrolls. */
@@ -25,7 +26,7 @@ const Dialog = ({title, closeLabel = 'Cancel', action, onClose, children}) => {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={event => isSecondTap(event) || onClose()}
         style={[StyleSheet.absoluteFill, {backgroundColor: palette.scrim}]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>

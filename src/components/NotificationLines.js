@@ -2,16 +2,25 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import shared from '../Styles';
 import AppIcon from './AppIcon';
+import Dot from './Dot';
 import Highlighted from './Highlighted';
 import Label from './Label';
 
 /** A notification in three lines. `parts` holds its highlighted texts. */
-const NotificationLines = ({icon, appLabel, parts, time, children}) => (
+const NotificationLines = ({
+  icon,
+  appLabel,
+  parts,
+  time,
+  isUnread,
+  children,
+}) => (
   <View style={styles.row}>
     <AppIcon icon={icon} label={appLabel} />
     <View style={shared.fill}>
       <View style={styles.top}>
         <View style={styles.source}>
+          {isUnread && <Dot />}
           <Highlighted
             parts={parts.app}
             kind="caption"

@@ -6,15 +6,33 @@ import Label from './Label';
 import Surface from './Surface';
 import Touchable from './Touchable';
 
-const Row = ({icon, leading, title, detail, trailing, style, ...props}) => {
+/** With `lines`, each text is cut after that many. */
+const Row = ({
+  icon,
+  leading,
+  overline,
+  title,
+  detail,
+  lines,
+  trailing,
+  style,
+  ...props
+}) => {
   const Frame = props.onPress ? Touchable : Surface;
   return (
     <Frame color="container" style={[styles.row, style]} {...props}>
       {icon ? <Icon name={icon} /> : leading}
       <View style={shared.fill}>
-        <Label kind="title">{title}</Label>
+        {Boolean(overline) && (
+          <Label kind="caption" color="muted" numberOfLines={lines}>
+            {overline}
+          </Label>
+        )}
+        <Label kind="title" numberOfLines={lines}>
+          {title}
+        </Label>
         {Boolean(detail) && (
-          <Label kind="detail" color="muted">
+          <Label kind="detail" color="muted" numberOfLines={lines}>
             {detail}
           </Label>
         )}

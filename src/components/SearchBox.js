@@ -1,5 +1,6 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
+import {MAX_SEARCH_LENGTH} from '../Constants';
 import shared from '../Styles';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -14,6 +15,7 @@ const SearchBox = ({label, value, color, onChange}) => (
       label={label}
       placeholder={label}
       value={value}
+      maxLength={MAX_SEARCH_LENGTH}
       onChangeText={onChange}
       autoCapitalize="none"
       autoCorrect={false}

@@ -6,15 +6,15 @@ import IconButton from './IconButton';
 import Label from './Label';
 import Surface from './Surface';
 
-const Snackbar = ({text, onUndo, onDismiss}) => (
+const Snackbar = ({text, actions, onDismiss}) => (
   <Surface color="inverse" style={[shared.column, styles.bar]}>
     <View aria-live="polite" style={styles.content}>
       <Label role="alert" kind="detail" color="onInverse" style={styles.text}>
         {text}
       </Label>
-      {onUndo && (
-        <Button label="Undo" color="inversePrimary" onPress={onUndo} />
-      )}
+      {actions.map(action => (
+        <Button key={action.label} color="inversePrimary" {...action} />
+      ))}
     </View>
     <IconButton
       icon="close"

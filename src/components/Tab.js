@@ -1,18 +1,18 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
-import {MAX_BADGE_COUNT} from '../Constants';
 import shared from '../Styles';
+import {formatBadge} from '../wording/Counts';
 import Icon from './Icon';
 import Label from './Label';
 import Surface from './Surface';
 import Touchable from './Touchable';
 
-const Tab = ({name, icon, newCount, isSelected, onSelect}) => {
-  const count = newCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : newCount;
+const Tab = ({name, icon, unreadCount, isSelected, onSelect}) => {
+  const count = unreadCount && formatBadge(unreadCount);
   return (
     <Touchable
       role="tab"
-      aria-label={count ? `${name}, ${count} new` : name}
+      aria-label={count ? `${name}, ${count} unread` : name}
       aria-selected={isSelected}
       onPress={() => onSelect(name)}
       style={styles.tab}>

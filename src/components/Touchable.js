@@ -1,6 +1,7 @@
 import React from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {TARGET, usePalette} from '../Styles';
+import {isSecondTap} from './DoubleTaps';
 
 const Touchable = ({
   role = 'button',
@@ -22,7 +23,7 @@ const Touchable = ({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={event => isSecondTap(event) || onPress()}
       onKeyDown={pressOnSpace}
       android_ripple={{color: palette.ripple, foreground: true}}
       style={({pressed}) => [

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {deleteEntry, undeleteEntry} from '../store/history/Erasing';
+import {deleteEntry} from '../store/history/Erasing';
 import useAction from './useAction';
 
 /** Deletes a history entry at once; only the snackbar's Undo still holds it. */
@@ -8,7 +8,7 @@ const useDeleteEntry = () => {
   return useCallback(
     entry =>
       act(deleteEntry(entry), {
-        toNotice: () => ({text: 'Entry deleted', undo: undeleteEntry(entry)}),
+        toNotice: undo => ({text: 'Entry deleted', undo}),
       }),
     [act],
   );

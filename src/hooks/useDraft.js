@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import useAction from './useAction';
 
 /** A form's values and errors. `submit` resolves to whether they were saved. */
-const useDraft = (initial, toSave) => {
+const useDraft = (initial, toSave, toNotice) => {
   const act = useAction();
   const [draft, setDraft] = useState(initial);
   const [errors, setErrors] = useState({});
@@ -13,13 +13,16 @@ const useDraft = (initial, toSave) => {
     setErrors({});
   };
 
-  const submit = async () => {
+  const submit = async extra => {
     // A second tap on Save must not add a second item.
     if (isSaving.current) {
       return false;
     }
     isSaving.current = true;
-    const isSaved = await act(toSave(draft), {onInvalid: setErrors});
+    const isSaved = await act(toSave(draft, extra), {
+      toNotice,
+      onInvalid: setErrors,
+    });
     isSaving.current = false;
     return isSaved;
   };

@@ -1,7 +1,7 @@
 import {MINUTE} from '../Constants';
 import useNow from './useNow';
 
-export const startOfMinute = instant => instant - (instant % MINUTE);
+const startOfMinute = instant => instant - (instant % MINUTE);
 
 /** The time now, for a screen that renders again as each minute begins. */
 const useEachMinute = () => useNow(now => startOfMinute(now) + MINUTE);

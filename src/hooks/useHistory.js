@@ -1,18 +1,15 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {PAGE_SIZE} from '../Constants';
+import {newestFirst} from '../rules/Entries';
 import {loadEntries} from '../store/history/Queries';
+import {reportUnexpected} from '../store/Reporting';
 import useQuery from './useQuery';
 
 const loadList = (filter, below, limit) => async dispatch => {
   const entries = await dispatch(loadEntries({...filter, below}, limit));
   return {filter, entries, hasMore: entries.length === limit};
 };
-
-const isAbove = (entry, top) =>
-  entry.hiddenAt === top.hiddenAt
-    ? entry.seq >= top.seq
-    : entry.hiddenAt > top.hiddenAt;
 
 // Reads a held list again after a deletion, or else adds its next page.
 const updateHeld = (held, edits) => async dispatch => {
@@ -53,7 +50,7 @@ const useHistory = filter => {
 
   const hold = fields => {
     if (held || newest) {
-      const top = newest && {hiddenAt: newest.hiddenAt, seq: newest.seq + 1};
+      const top = newest && {...newest, seq: newest.seq + 1};
       setKept({...(held ?? {...live, top, edits}), ...fields});
     }
   };
@@ -62,7 +59,10 @@ const useHistory = filter => {
   useEffect(() => {
     if (held && !held.hasFailed && (held.wantsMore || held.edits !== edits)) {
       dispatch(updateHeld(held, edits))
-        .catch(() => ({...held, hasFailed: true}))
+        .catch(error => {
+          dispatch(reportUnexpected(error));
+          return {...held, hasFailed: true};
+        })
         .then(next => setKept(current => (current === held ? next : current)));
     }
   }, [dispatch, held, edits]);
@@ -72,7 +72,7 @@ const useHistory = filter => {
     entries: list?.entries,
     search: list?.filter.search,
     hasMore: Boolean(list?.hasMore),
-    hasNewer: Boolean(held && newest && isAbove(newest, held.top)),
+    hasNewer: Boolean(held && newest && newestFirst(newest, held.top) <= 0),
     hasFailed: held ? held.hasFailed : hasFailed,
     retry: held ? () => hold({hasFailed: false}) : retry,
     hold: () => !held && hold(),

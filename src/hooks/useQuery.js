@@ -1,17 +1,24 @@
 import {useEffect, useReducer, useState} from 'react';
-import {useStore} from 'react-redux';
-import {reportUnexpected} from '../store/Diagnostics';
+import {useSelector, useStore} from 'react-redux';
+import {selectIsLocked} from '../store/phone/Lock';
+import {reportUnexpected} from '../store/Reporting';
 import {selectHistoryRevision} from '../store/Selectors';
 import useIsVisible from './useIsVisible';
 
 /**
- * Runs a memoised thunk while the screen is visible, and again when history or
+ * Runs a memoised thunk while the screen is visible, and again when the revision or
  * `refreshKey` changes. A flood of changes runs it once at a time, and the
- * answer to an earlier query is dropped. `data` stays until the next answer.
+ * answer to an earlier query is dropped. `data` stays until the next answer,
+ * or until History is locked.
  */
-const useQuery = (query, refreshKey) => {
+const useQuery = (
+  query,
+  refreshKey,
+  selectRevision = selectHistoryRevision,
+) => {
   const store = useStore();
   const isVisible = useIsVisible();
+  const isLocked = useSelector(selectIsLocked);
   const [result, setResult] = useState({});
   const [tries, retry] = useReducer(count => count + 1, 0);
 
@@ -23,7 +30,7 @@ const useQuery = (query, refreshKey) => {
     let isBusy = false;
     let answered = null;
     const refresh = async () => {
-      const revision = selectHistoryRevision(store.getState());
+      const revision = selectRevision(store.getState());
       if (isBusy || revision === answered) {
         return;
       }
@@ -38,7 +45,7 @@ const useQuery = (query, refreshKey) => {
       isBusy = false;
       answered = revision;
       if (isWanted) {
-        setResult(answer);
+        setResult({...answer, isLocked});
         refresh();
       }
     };
@@ -48,9 +55,9 @@ const useQuery = (query, refreshKey) => {
       isWanted = false;
       unsubscribe();
     };
-  }, [store, query, isVisible, refreshKey, tries]);
+  }, [store, query, isVisible, refreshKey, selectRevision, isLocked, tries]);
 
-  return {...result, retry};
+  return {...((result.isLocked || !isLocked) && result), retry};
 };
 
 export default useQuery;

@@ -1,3 +1,5 @@
+import {MAX_BADGE_COUNT} from '../Constants';
+
 export const formatNumber = new Intl.NumberFormat('en').format;
 
 export const plural = (count, one, many = `${one}s`) =>
@@ -21,3 +23,8 @@ export const listLabels = (items, most) =>
     items.map(item => item.label),
     most,
   );
+
+export const formatBadge = count =>
+  count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+
+export const joinNotes = (...notes) => notes.filter(Boolean).join(' · ');

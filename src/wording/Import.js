@@ -6,12 +6,16 @@ const LISTS = {
     title: 'App rules',
     nameOf: rule => rule.label || rule.packageName,
   },
+  parts: {
+    title: 'Chats, categories and work copies',
+    nameOf: part => part.label || part.id,
+  },
   schedules: {title: 'Schedules', nameOf: nameSchedule},
   keywords: {title: 'Keywords', nameOf: keyword => keyword.text},
 };
 
 /** An import's changes as `{title, lines}`, leaving out what stays the same. */
-export const describeChanges = changes =>
+export const describeChanges = (changes, formats) =>
   [
     ...Object.entries(LISTS).map(([list, {title, nameOf}]) => ({
       title,
@@ -22,5 +26,8 @@ export const describeChanges = changes =>
             `${items.length} ${verb}: ${listNames(items.map(nameOf))}`,
         ),
     })),
-    {title: 'Settings', lines: changes.settings.map(describeSetting)},
+    {
+      title: 'Settings',
+      lines: changes.settings.map(each => describeSetting(each, formats)),
+    },
   ].filter(({lines}) => lines.length > 0);

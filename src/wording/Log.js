@@ -19,12 +19,10 @@ export const LOG_LINES = {
     'Left notifications showing, since too many are waiting to be saved',
   ),
   [LOG.BAD_EVENT]: fault('Left a notification that could not be read'),
-  [LOG.READ_FAILED]: fault('Could not read the stored rules'),
+  [LOG.READ_FAILED]: fault('Could not read what is stored'),
   [LOG.WRITE_FAILED]: fault('Could not store a change'),
   [LOG.CLEANUP_FAILED]: fault('Could not tidy History'),
   [LOG.DEVICE_FAILED]: fault('Android turned down a request'),
-  [LOG.DATABASE_SET_ASIDE]: fault(
-    'History was damaged. Its file was set aside and a new one begun',
-  ),
+  [LOG.DATABASE_SET_ASIDE]: fault('History was damaged, and was begun anew'),
   [LOG.SCREEN_FAILED]: fault('A screen could not be drawn'),
 };

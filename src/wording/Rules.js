@@ -1,5 +1,14 @@
-import {ACTION, MODE, REASON, RETENTION, THEME} from '../Constants';
+import {
+  ACTION,
+  COOLDOWNS,
+  DELIVER,
+  MODE,
+  REASON,
+  RETENTION,
+  THEME,
+} from '../Constants';
 import {listNames} from './Counts';
+import {describeDays} from './Times';
 
 export const MODES = {
   [MODE.ALLOW]: {
@@ -41,19 +50,36 @@ export const REASONS = {
     bar: 'tertiary',
   },
   [REASON.KEYWORD]: {label: 'Keyword', tone: 'sand', icon: 'sell', bar: 'sand'},
+  [REASON.HELD]: {
+    label: 'Held',
+    tone: 'plum',
+    icon: 'schedule-send',
+    bar: 'plum',
+  },
 };
 
 export const ACTIONS = {
   [ACTION.HIDE]: {
     label: 'Hide',
+    icon: 'sell',
     detail: 'Hides notifications that contain it, except from Priority apps',
   },
   [ACTION.ALLOW]: {
     label: 'Always allow',
+    icon: 'verified',
     detail:
       'Gets through Focus, Quiet Hours and keywords. Set for chosen apps, it gets through Always block too',
   },
 };
+
+export const DELIVERIES = [
+  {value: DELIVER.NOW, label: 'At once'},
+  {value: DELIVER.TIMES, label: 'At set times'},
+  ...COOLDOWNS.map(value => ({value, label: `At most every ${value} minutes`})),
+];
+
+export const HOLDING_LIMIT =
+  'The latest version of each returns, unless the phone restarts';
 
 export const THEMES = {
   [THEME.SYSTEM]: {label: 'System'},
@@ -73,10 +99,16 @@ export const SETTING_LABELS = {
   filterOngoing: 'Filter persistent notifications',
   allowCallsAndAlarms: 'Let calls and alarms through',
   muteDuringFocus: 'Mute all notification sounds during Focus',
+  allowReminders: 'Let reminders through',
+  cutSounds: 'Cut short the sound of hidden notifications',
+  lockHistory: 'Lock History',
+  deliveryTimes: 'Delivery times',
 };
 
-export const describeSetting = ([name, value]) => {
-  const choice = {theme: THEMES, retention: RETENTIONS}[name]?.[value].label;
+export const describeSetting = ([name, value], formats) => {
+  const choice = Array.isArray(value)
+    ? listNames(value.map(formats.minute), Infinity)
+    : {theme: THEMES, retention: RETENTIONS}[name]?.[value].label;
   return `${SETTING_LABELS[name]}: ${choice ?? (value ? 'on' : 'off')}`;
 };
 
@@ -84,11 +116,8 @@ export const describeSetting = ([name, value]) => {
 export const optionsOf = table =>
   Object.entries(table).map(([value, option]) => ({value, ...option}));
 
-export const nameSchedule = schedule => schedule.name || 'Quiet hours';
+export const nameSchedule = schedule =>
+  schedule.name || describeDays(schedule.days);
 
 export const nameApps = (packageNames, apps) =>
   listNames(packageNames.map(name => apps.get(name)?.label ?? name));
-
-export const describeKeyword = ({packages, wholeWord}, apps) =>
-  (packages ? `Only in ${nameApps(packages, apps)}` : 'All apps') +
-  (wholeWord ? ' · Whole word' : '');

@@ -1,4 +1,5 @@
 import {LISTENER} from '../Constants';
+import {formatNumber, listLabels, listNames} from './Counts';
 
 export const ACCESS = {
   [LISTENER.WORKING]: {
@@ -12,6 +13,44 @@ export const ACCESS = {
   [LISTENER.NO_ACCESS]: {icon: 'cancel', label: 'Access not granted'},
 };
 
-export const describeFocus = ({allowCallsAndAlarms, muteDuringFocus}) =>
-  `Priority apps${allowCallsAndAlarms ? ', calls and alarms' : ''} still get through. The rest waits in History.` +
-  (muteDuringFocus ? ' Notification sounds are muted.' : '');
+export const describeFocus = ({
+  allowCallsAndAlarms,
+  allowReminders,
+  muteDuringFocus,
+}) => {
+  const spared = [
+    'Priority apps',
+    ...(allowCallsAndAlarms ? ['calls', 'alarms'] : []),
+    ...(allowReminders ? ['reminders'] : []),
+  ];
+  return (
+    `${listNames(spared)} still get through. The rest waits in History.` +
+    (muteDuringFocus ? ' Notification sounds are muted.' : '')
+  );
+};
+
+/** The headline and text for running Quiet Hours, from `quietSpells`. */
+export const describeQuiet = (spells, until) => {
+  const [{endsAt, subjects}] = spells;
+  if (spells.length > 1) {
+    const each = spells.map(
+      spell => `${listLabels(spell.subjects)} ${until(spell.endsAt)}`,
+    );
+    return {
+      headline: 'Quiet Hours active',
+      text: `Silencing ${each.join('; ')}.`,
+    };
+  }
+  return {
+    headline: `Quiet Hours active ${until(endsAt)}`,
+    text:
+      subjects.length > 0
+        ? `Silencing ${listLabels(subjects)}.`
+        : 'No app is silenced yet. Add some under Schedules.',
+  };
+};
+
+export const RECAP_TITLE = 'While you were away';
+
+export const describeRecap = ({size}) =>
+  size > 0 ? `${formatNumber(size)} unread` : 'Nothing to catch up on';

@@ -1,4 +1,11 @@
-import {DAY, EVERY_DAY, SECOND, WEEKDAYS, WEEKEND} from '../Constants';
+import {
+  DAY,
+  EVERY_DAY,
+  MINUTES_PER_DAY,
+  SECOND,
+  WEEKDAYS,
+  WEEKEND,
+} from '../Constants';
 import {toLocal} from '../rules/LocalTime';
 import {hasDay} from '../rules/Schedules';
 
@@ -17,8 +24,8 @@ const MONTHS =
   );
 const NAMED_DAYS = {
   [EVERY_DAY]: 'Every day',
-  [WEEKDAYS]: 'Monday to Friday',
-  [WEEKEND]: 'Weekends',
+  [WEEKDAYS]: 'Weekdays',
+  [WEEKEND]: 'Weekend',
 };
 
 const pad = number => String(number).padStart(2, '0');
@@ -32,9 +39,12 @@ const formatMinute = (minute, uses24Hours, seconds = '') => {
     : `${hour % 12 || 12}${rest}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
 };
 
-/** mm:ss up to an hour, then h:mm:ss. */
+/** mm:ss up to an hour, h:mm:ss up to a day, then days and hours. */
 export const formatDuration = seconds => {
   const minutes = Math.floor(seconds / 60);
+  if (minutes >= MINUTES_PER_DAY) {
+    return `${Math.floor(minutes / MINUTES_PER_DAY)}d ${Math.floor(minutes / 60) % 24}h`;
+  }
   const lead =
     seconds > 3600
       ? `${Math.floor(minutes / 60)}:${pad(minutes % 60)}`
@@ -77,9 +87,16 @@ export const createFormats = ({utcOffset, uses24Hours}, today) => {
     minute,
     time,
     range: ({startMinute, endMinute}) =>
-      `${minute(startMinute)} – ${minute(endMinute)}`,
+      startMinute === 0 && endMinute === 0
+        ? 'All day'
+        : `${minute(startMinute)} – ${minute(endMinute)}`,
     dayOf: instant => localOf(instant).day,
     day: day => nearDay(day) ?? date(day),
+    /** The time if it is today, or else the day. */
+    recent: instant => {
+      const {day} = localOf(instant);
+      return day === today ? time(instant) : (nearDay(day) ?? date(day));
+    },
     /** The time, with the day unless it is today. */
     moment: instant => {
       const {day} = localOf(instant);

@@ -1,11 +1,16 @@
 import {PASS, REASON} from '../Constants';
+import {PART_KINDS} from './Parts';
 
 const quoted = name => (name ? ` “${name}”` : '');
+
+// A part's cause has its kind as the id.
+const subjectOf = (app, {id, label}) =>
+  id ? `${PART_KINDS[id].name(label)} of ${app}` : app;
 
 /** The decision order as the user sees it: each step's test, and its account. */
 export const STEPS = {
   [PASS.PERSISTENT]: {
-    test: 'Persistent, and those are left alone',
+    test: 'Persistent or a player, and those are left alone',
     explain: () =>
       'Persistent notifications are left alone. Settings can change that.',
   },
@@ -17,26 +22,43 @@ export const STEPS = {
     test: 'Android withholds the text',
     explain: () => 'Android withholds its text, so it could not be saved.',
   },
+  [PASS.EMERGENCY]: {
+    test: 'Emergency alert',
+    explain: () => 'Emergency alerts always show.',
+  },
   [PASS.PAUSED]: {
     test: 'Filtering is paused',
     explain: () => 'Filtering is paused at that time.',
   },
+  [PASS.PRIORITY_PART]: {
+    test: 'Priority chat, category or work copy',
+    explain: (app, cause) => `${subjectOf(app, cause)} is Priority.`,
+  },
   [PASS.APP_WORD]: {
     test: 'Always-allow word for this app',
-    explain: (app, word) =>
-      `It contains${quoted(word)}, an always-allow word for ${app}.`,
+    explain: (app, {label}) =>
+      `It contains${quoted(label)}, an always-allow word for ${app}.`,
   },
   [REASON.BLOCKED]: {
-    test: 'App is always blocked',
-    explain: app => `${app} is set to Always block.`,
+    test: 'Always blocked',
+    explain: (app, cause) => `${subjectOf(app, cause)} is set to Always block.`,
   },
   [PASS.URGENT]: {
     test: 'Call or alarm',
     explain: () => 'Calls and alarms are let through.',
   },
+  [PASS.REMINDER]: {
+    test: 'Reminder',
+    explain: () => 'Reminders are let through.',
+  },
+  [PASS.NO_TEXT]: {
+    test: 'No text to save',
+    explain: () => 'It has no text, so nothing of it could be saved.',
+  },
   [PASS.GLOBAL_WORD]: {
     test: 'Always-allow word for all apps',
-    explain: (app, word) => `It contains${quoted(word)}, an always-allow word.`,
+    explain: (app, {label}) =>
+      `It contains${quoted(label)}, an always-allow word.`,
   },
   [REASON.FOCUS]: {
     test: 'Focus is running',
@@ -44,13 +66,22 @@ export const STEPS = {
       `Focus is running at that time, and ${app} is not Priority.`,
   },
   [REASON.QUIET_HOURS]: {
-    test: 'Quiet Hours for this app',
-    explain: (app, schedule) =>
-      `${app} is silenced by the schedule${quoted(schedule)} at that time.`,
+    test: 'Its Quiet Hours are running',
+    explain: (app, {label}) =>
+      `The schedule${quoted(label)} silences it at that time.`,
   },
   [REASON.KEYWORD]: {
     test: 'Keyword',
-    explain: (app, word) => `It contains the keyword${quoted(word)}.`,
+    explain: (app, {label}) => `It contains the keyword${quoted(label)}.`,
+  },
+  [PASS.LISTENING]: {
+    test: 'A chat that cannot wait for delivery',
+    explain: app =>
+      `Chats are not held while an always-allow word covers ${app}.`,
+  },
+  [REASON.HELD]: {
+    test: 'The app delivers later',
+    explain: app => `${app} is set to deliver later.`,
   },
   [PASS.NO_RULE]: {
     test: 'None of these',
@@ -58,13 +89,25 @@ export const STEPS = {
   },
 };
 
-export const explainVerdict = ({step, keyword, schedule}, appLabel) =>
-  STEPS[step].explain(appLabel, keyword?.text ?? schedule?.name);
+export const explainCause = (cause, appLabel) =>
+  STEPS[cause.kind].explain(appLabel, cause);
 
-export const explainEntry = ({reason, appLabel, isGroupSummary}) =>
-  ({
-    [REASON.BLOCKED]: `${appLabel} was set to Always block.`,
-    [REASON.FOCUS]: `Focus was running, and ${appLabel} was not Priority.`,
-    [REASON.QUIET_HOURS]: `${appLabel} was following this schedule.`,
-    [REASON.KEYWORD]: `Its ${isGroupSummary ? 'group' : 'text'} contained this keyword.`,
-  })[reason];
+/** For each reason, why an entry was hidden. */
+export const ENTRY_ACCOUNTS = {
+  [REASON.BLOCKED]: ({appLabel, ruleId: id, reasonDetail: label}) =>
+    `${subjectOf(appLabel, {id, label})} was set to Always block.`,
+  [REASON.FOCUS]: ({appLabel}) =>
+    `Focus was running, and ${appLabel} was not Priority.`,
+  [REASON.QUIET_HOURS]: () => 'This schedule was silencing it.',
+  [REASON.KEYWORD]: ({isGroupSummary, isSweptUp}) =>
+    isSweptUp
+      ? 'The one before it contained this keyword.'
+      : `Its ${isGroupSummary ? 'group' : 'text'} contained this keyword.`,
+  [REASON.HELD]: ({appLabel}) => `${appLabel} was set to deliver later.`,
+};
+
+/** "at 07:00 tomorrow", for a time from `forecastReturn`. */
+export const describeReturn = (returnsAt, formats) =>
+  returnsAt === Infinity
+    ? 'after Focus is stopped'
+    : `at ${formats.moment(returnsAt)}`;

@@ -1,22 +1,17 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
-import AppIcon from '../../components/AppIcon';
 import Row from '../../components/Row';
-import {selectIconOf} from '../../store/phone/Apps';
+import PackageIcon from './PackageIcon';
 
-const AppHeader = ({packageName, label, detail}) => {
-  const icon = useSelector(state => selectIconOf(state, packageName));
-  return (
-    <Row
-      color="surface"
-      leading={<AppIcon icon={icon} label={label} />}
-      title={label}
-      detail={detail}
-      style={styles.header}
-    />
-  );
-};
+const AppHeader = ({packageName, label, ...row}) => (
+  <Row
+    color="surface"
+    leading={<PackageIcon packageName={packageName} label={label} />}
+    title={label}
+    style={styles.header}
+    {...row}
+  />
+);
 
 const styles = StyleSheet.create({
   header: {paddingHorizontal: 4, paddingVertical: 0},

@@ -1,13 +1,15 @@
-import React, {useState} from 'react';
+import React, {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
-import AppIcon from '../../components/AppIcon';
 import Dialog from '../../components/Dialog';
 import DialogTitle from '../../components/DialogTitle';
 import RadioRow from '../../components/RadioRow';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
-import {searchApps, selectAppsByPackage} from '../../store/phone/Apps';
+import {foldText} from '../../rules/Folding';
+import {groupBy} from '../../rules/Lists';
+import {searchApps} from '../../store/phone/Apps';
+import {joinNotes} from '../../wording/Counts';
+import PackageIcon from './PackageIcon';
 
 /** A searchable list of apps, each drawn as a `Choice` row. */
 const AppListDialog = ({
@@ -17,15 +19,20 @@ const AppListDialog = ({
   onChoose,
   ...dialog
 }) => {
-  const installed = useSelector(selectAppsByPackage);
+  const namesakes = useMemo(
+    () => groupBy(apps, app => foldText(app.label)),
+    [apps],
+  );
   const [search, setSearch] = useState('');
-  const renderApp = ({item: {packageName, label, detail}}) => (
+  const renderApp = ({item: {packageName, label, detail, disabled}}) => (
     <Choice
-      leading={
-        <AppIcon icon={installed.get(packageName)?.icon} label={label} />
-      }
+      leading={<PackageIcon packageName={packageName} label={label} />}
       title={label}
-      detail={detail}
+      detail={joinNotes(
+        namesakes.get(foldText(label)).length > 1 && packageName,
+        detail,
+      )}
+      disabled={disabled}
       isChecked={isChosen(packageName)}
       onPress={() => onChoose(packageName)}
       style={styles.row}

@@ -4,7 +4,7 @@ import AppListDialog from './AppListDialog';
 import {toggled} from './Toggled';
 
 /** Has the user tick any number of apps. */
-const AppsDialog = ({initial = [], onDone, ...dialog}) => {
+const AppsDialog = ({initial = [], canBeNone, onDone, ...dialog}) => {
   const [chosen, setChosen] = useState(initial);
   const finish = () => {
     dialog.onClose();
@@ -15,7 +15,11 @@ const AppsDialog = ({initial = [], onDone, ...dialog}) => {
       Choice={CheckRow}
       isChosen={name => chosen.includes(name)}
       onChoose={name => setChosen(current => toggled(current, name))}
-      action={{label: 'Done', disabled: chosen.length === 0, onPress: finish}}
+      action={{
+        label: 'Done',
+        disabled: !canBeNone && chosen.length === 0,
+        onPress: finish,
+      }}
       {...dialog}
     />
   );

@@ -2,35 +2,45 @@ import {useNavigation} from '@react-navigation/native';
 import React, {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
 import DiscardGuard from './DiscardGuard';
 import Screen from './Screen';
 
-/** A screen around a `useDraft` form, which closes once that is saved. */
-const Editor = ({title, form, children}) => {
+/** A screen around a `useDraft` form, which closes once that is saved or deleted. */
+const Editor = ({title, form, onDelete, children}) => {
   const navigation = useNavigation();
-  const [isSaved, setIsSaved] = useState(false);
-  const save = async () => (await form.submit()) && setIsSaved(true);
+  const [isDone, setIsDone] = useState(false);
+  const save = async () => (await form.submit()) && setIsDone(true);
 
   useEffect(() => {
-    if (isSaved) {
+    if (isDone) {
       navigation.goBack();
     }
-  }, [navigation, isSaved]);
+  }, [navigation, isDone]);
 
   return (
     <Screen
       title={title}
       actions={
-        <Button
-          tone="primary"
-          label="Save"
-          disabled={isSaved}
-          onPress={save}
-          style={styles.save}
-        />
+        <>
+          {onDelete && (
+            <IconButton
+              icon="delete-outline"
+              label="Delete"
+              onPress={async () => setIsDone(await onDelete())}
+            />
+          )}
+          <Button
+            tone="primary"
+            label="Save"
+            disabled={isDone}
+            onPress={save}
+            style={styles.save}
+          />
+        </>
       }>
-      <DiscardGuard isChanged={form.isChanged && !isSaved} />
+      <DiscardGuard isChanged={form.isChanged && !isDone} />
       <Page>{children}</Page>
     </Screen>
   );

@@ -1,56 +1,61 @@
-import React, {useEffect, useState} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
-import Snackbar from '../../components/Snackbar';
+import React, {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import uuid from 'react-native-uuid';
+import {useSelector} from 'react-redux';
 import {SECOND} from '../../Constants';
-import useAction, {NoticeContext} from '../../hooks/useAction';
+import {NoticeContext} from '../../hooks/useAction';
+import {selectIsLocked} from '../../store/phone/Lock';
 
-const Notice = ({notice, onDismiss}) => {
-  const act = useAction();
-  const undo = () => {
-    onDismiss();
-    act(notice.undo);
-  };
-  return (
-    <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.margin}>
-      <Snackbar
-        text={notice.text}
-        onUndo={notice.undo && undo}
-        onDismiss={onDismiss}
-      />
-    </SafeAreaView>
-  );
-};
+/** Holds `{notices, dismiss}` for the screen in front. */
+export const ShownNoticesContext = createContext(null);
 
-/** Shows the latest notice over every screen, above the tabs and the keyboard. */
+/** Keeps each notice for its time. One with no Undo gives way to the next. */
 const NoticeHost = ({children}) => {
-  const [notice, setNotice] = useState(null);
+  const [notices, setNotices] = useState([]);
+  const timers = useRef(new Map()).current;
+  const isLocked = useSelector(selectIsLocked);
 
-  useEffect(() => {
-    if (notice) {
-      const timer = setTimeout(
-        () => setNotice(null),
-        (notice.undo ? 12 : 6) * SECOND,
+  const dismiss = useCallback(
+    notice => {
+      clearTimeout(timers.get(notice));
+      timers.delete(notice);
+      setNotices(current => current.filter(other => other !== notice));
+    },
+    [timers],
+  );
+  const show = useCallback(
+    fields => {
+      const notice = {...fields, id: uuid.v4()};
+      const seconds = notice.undo ? 12 : 6;
+      timers.set(
+        notice,
+        setTimeout(() => dismiss(notice), seconds * SECOND),
       );
-      return () => clearTimeout(timer);
-    }
-  }, [notice]);
+      setNotices(current => [notice, ...current.filter(other => other.undo)]);
+    },
+    [dismiss, timers],
+  );
+
+  // A notice can name a chat, so none outlasts the locking of History.
+  useEffect(
+    () => () => Array.from(timers.keys()).forEach(dismiss),
+    [isLocked, dismiss, timers],
+  );
 
   return (
-    <NoticeContext value={setNotice}>
-      {children}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[StyleSheet.absoluteFill, styles.layer]}>
-        {notice && <Notice notice={notice} onDismiss={() => setNotice(null)} />}
-      </KeyboardAvoidingView>
+    <NoticeContext value={show}>
+      <ShownNoticesContext
+        value={useMemo(() => ({notices, dismiss}), [notices, dismiss])}>
+        {children}
+      </ShownNoticesContext>
     </NoticeContext>
   );
 };
-
-const styles = StyleSheet.create({
-  layer: {justifyContent: 'flex-end', pointerEvents: 'box-none'},
-  margin: {paddingHorizontal: 12, paddingBottom: 80, pointerEvents: 'box-none'},
-});
 
 export default NoticeHost;

@@ -3,14 +3,15 @@ import {useSelector} from 'react-redux';
 import NotificationLines from '../../components/NotificationLines';
 import {excerpt, highlight} from '../../rules/Highlights';
 import {selectIconOf} from '../../store/phone/Apps';
+import {titleOf} from '../../wording/Entries';
 
-/** An event or an entry in brief, with the matches of `query` picked out. */
-const NotificationSummary = ({item, query, appQuery, ...props}) => {
+/** An event or an entry in brief, with the matches of `matcher` picked out. */
+const NotificationSummary = ({item, matcher, appMatcher, ...props}) => {
   const icon = useSelector(state => selectIconOf(state, item.packageName));
   const parts = {
-    app: highlight(item.appLabel, appQuery),
-    title: highlight(item.title ?? '', query),
-    line: excerpt(item, query),
+    app: highlight(item.appLabel, appMatcher),
+    title: highlight(titleOf(item), matcher),
+    line: excerpt(item, matcher),
   };
   return (
     <NotificationLines

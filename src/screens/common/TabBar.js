@@ -1,14 +1,13 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {useSelector} from 'react-redux';
 import Surface from '../../components/Surface';
 import Tab from '../../components/Tab';
 import useQuery from '../../hooks/useQuery';
-import {countUnseen, selectHistorySeenAt} from '../../store/history/Unseen';
+import {countUnread} from '../../store/history/Unread';
 import shared from '../../Styles';
 
-const UNSEEN = countUnseen();
+const UNREAD = countUnread();
 const ICONS = {
   Home: 'home',
   Apps: 'apps',
@@ -18,7 +17,7 @@ const ICONS = {
 };
 
 const TabBar = ({state, navigation}) => {
-  const {data: unseen} = useQuery(UNSEEN, useSelector(selectHistorySeenAt));
+  const {data: unread} = useQuery(UNREAD);
   return (
     <Surface>
       <Surface color="containerHigh" style={styles.edge} />
@@ -30,9 +29,7 @@ const TabBar = ({state, navigation}) => {
               name={name}
               icon={ICONS[name]}
               isSelected={index === state.index}
-              newCount={
-                name === 'History' && index !== state.index ? unseen : 0
-              }
+              unreadCount={name === 'History' ? unread : 0}
               onSelect={navigation.navigate}
             />
           ))}

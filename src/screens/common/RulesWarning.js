@@ -4,25 +4,25 @@ import Banner from '../../components/Banner';
 import MessageDialog from '../../components/MessageDialog';
 import {STORAGE} from '../../Constants';
 import useAction from '../../hooks/useAction';
+import {startOver} from '../../store/edits/Sessions';
 import {openApp} from '../../store/phone/Lifecycle';
-import {resetUnreadable} from '../../store/saved/Loading';
 import {selectStorage} from '../../store/Selectors';
-import {countOfEntries, listNames} from '../../wording/Counts';
+import {listNames} from '../../wording/Counts';
 
 const PART_NAMES = {
   settings: 'settings',
   appRules: 'app rules',
+  parts: 'rules for chats and categories',
   schedules: 'schedules',
   keywords: 'keywords',
   focus: 'Focus session',
   pause: 'pause',
 };
 
-const StorageWarning = () => {
+const RulesWarning = () => {
   const act = useAction();
   const storage = useSelector(selectStorage);
   const unreadable = useSelector(state => state.status.unreadable);
-  const waitingRows = useSelector(state => state.status.waitingRows);
   const [isAsking, setIsAsking] = useState(false);
   const retry = {label: 'Try again', onPress: () => act(openApp())};
   const reset = {label: 'Start over', onPress: () => setIsAsking(true)};
@@ -53,22 +53,14 @@ const StorageWarning = () => {
             title="Start over?"
             message={`This erases only what cannot be read: your ${parts}. History and everything else are kept.`}
             confirmLabel="Start over"
-            onConfirm={() => act(resetUnreadable())}
+            onConfirm={() => act(startOver())}
             onClose={() => setIsAsking(false)}
           />
         )}
       </>
     );
   }
-  return (
-    waitingRows > 0 && (
-      <Banner
-        title="History cannot be saved"
-        text={`${countOfEntries(waitingRows)} waiting. Free some space on the phone before you restart it.`}
-        actions={[retry]}
-      />
-    )
-  );
+  return null;
 };
 
-export default React.memo(StorageWarning);
+export default React.memo(RulesWarning);
