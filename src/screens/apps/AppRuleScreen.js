@@ -5,21 +5,45 @@ import LinkRow from '../../components/LinkRow';
 import Page from '../../components/Page';
 import RadioGroup from '../../components/RadioGroup';
 import SwitchRow from '../../components/SwitchRow';
-import {MODE} from '../../Constants';
+import {DELIVER, MODE} from '../../Constants';
 import useAction from '../../hooks/useAction';
+import useParts from '../../hooks/useParts';
 import useQuery from '../../hooks/useQuery';
-import {isInMode} from '../../rules/AppRules';
-import {setAppRules} from '../../store/edits/RuleEdits';
+import {findChoice} from '../../rules/Parts';
+import {hides, isSettled} from '../../rules/Reach';
+import {setAppRules} from '../../store/edits/AppEdits';
 import {countMatching} from '../../store/history/Queries';
 import {selectAppsByPackage, selectRuleOf} from '../../store/phone/Apps';
-import {openNotificationSettings} from '../../store/phone/Phone';
+import {selectReach} from '../../store/RuleViews';
 import {plural} from '../../wording/Counts';
 import {MODES, optionsOf} from '../../wording/Rules';
 import AppHeader from '../common/AppHeader';
+import MoveButton from '../common/MoveButton';
 import Screen from '../common/Screen';
+import SilentRow from '../common/SilentRow';
+import PartGroups from '../parts/PartGroups';
+import AppWords from './AppWords';
+import DeliverGroup from './DeliverGroup';
 import FollowedSchedules from './FollowedSchedules';
 
 const MODE_OPTIONS = optionsOf(MODES);
+
+// The app and those of its parts that a rule hides or holds.
+const listHiding = ({packageName, label, rule, parts, choices}) =>
+  rule.isPriority
+    ? []
+    : [
+        {
+          packageName,
+          label,
+          mode: rule.mode,
+          holds: rule.deliver !== DELIVER.NOW,
+        },
+        ...parts.map(part => {
+          const mode = findChoice(choices, part)?.mode;
+          return {packageName, label: part.label, mode, part: {...part, mode}};
+        }),
+      ].filter(each => hides(each.mode) || each.holds);
 
 const AppRuleScreen = ({navigation, route}) => {
   const {packageName} = route.params;
@@ -37,6 +61,9 @@ const AppRuleScreen = ({navigation, route}) => {
     [act, packageName],
   );
   const app = {packageName, label};
+  const parts = useParts(packageName);
+  const {parts: choices} = useSelector(selectReach)(packageName);
+  const hiding = listHiding({...app, rule, parts, choices});
 
   return (
     <Screen title="App rule">
@@ -59,20 +86,24 @@ const AppRuleScreen = ({navigation, route}) => {
           disabled={rule.isPriority}
           onChange={mode => change({mode})}
         />
-        {isInMode(rule, MODE.QUIET_ONLY) && (
-          <FollowedSchedules rule={rule} onChange={change} />
+        <MoveButton packageName={packageName} />
+        {hiding.some(each => each.mode === MODE.QUIET_ONLY) && (
+          <FollowedSchedules label={label} rule={rule} onChange={change} />
         )}
-        {isInMode(rule, MODE.BLOCK) && (
-          <Group>
-            <LinkRow
-              leavesApp
-              icon="volume-off"
-              title="Make it Silent in Android"
-              detail="Android starts the sound before Feltbell is told."
-              onPress={() => act(openNotificationSettings(packageName))}
-            />
-          </Group>
+        {!isSettled({rule, parts: choices}) && (
+          <DeliverGroup
+            packageName={packageName}
+            value={rule.deliver}
+            onChange={deliver => change({deliver})}
+          />
         )}
+        <PartGroups
+          packageName={packageName}
+          parts={parts}
+          isPriority={rule.isPriority}
+        />
+        <AppWords {...app} />
+        <SilentRow targets={hiding} />
         <Group>
           <LinkRow
             icon="history"

@@ -11,7 +11,7 @@ import useAction from '../../hooks/useAction';
 import useAppList from '../../hooks/useAppList';
 import useBackButton from '../../hooks/useBackButton';
 import {isInMode} from '../../rules/AppRules';
-import {setAppRules} from '../../store/edits/RuleEdits';
+import {setAppRules} from '../../store/edits/AppEdits';
 import shared from '../../Styles';
 import Screen from '../common/Screen';
 import {toggled} from '../common/Toggled';

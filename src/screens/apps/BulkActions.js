@@ -1,12 +1,14 @@
 import React, {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
 import ChoiceDialog from '../../components/ChoiceDialog';
 import useAction from '../../hooks/useAction';
-import {setAppRules} from '../../store/edits/RuleEdits';
+import {setAppRules, setModes} from '../../store/edits/AppEdits';
+import {selectAppsByPackage} from '../../store/phone/Apps';
 import shared from '../../Styles';
 import {plural} from '../../wording/Counts';
-import {MODES, optionsOf} from '../../wording/Rules';
+import {MODES, nameApps, optionsOf} from '../../wording/Rules';
 
 const CHANGES = [
   {field: 'mode', title: 'Set mode', icon: 'tune', options: optionsOf(MODES)},
@@ -32,15 +34,25 @@ const CHANGES = [
 const BulkActions = ({packageNames, onDone}) => {
   const act = useAction();
   const [change, setChange] = useState(null);
+  const apps = useSelector(selectAppsByPackage);
+  const toNotice = ({count, skipped = [], undo}) => ({
+    text:
+      `${plural(count, 'app')} changed` +
+      (skipped.length > 0
+        ? `. Priority wins over a mode, so not ${nameApps(skipped, apps)}.`
+        : ''),
+    undo,
+  });
   const apply = async value => {
-    const text = `${plural(packageNames.length, 'app')} changed`;
-    const edit = setAppRules(packageNames, {[change.field]: value});
-    if (await act(edit, {toNotice: undo => ({text, undo})})) {
-      onDone();
-    }
+    const isDone = await (change.field === 'mode'
+      ? act(setModes(packageNames, value), {toNotice})
+      : act(setAppRules(packageNames, {isPriority: value}), {
+          toNotice: undo => toNotice({count: packageNames.length, undo}),
+        }));
+    return isDone && onDone();
   };
   return (
-    <View style={[shared.column, shared.wrap, styles.bar]}>
+    <ActionBar>
       {CHANGES.map(each => (
         <Button
           key={each.field}
@@ -60,12 +72,8 @@ const BulkActions = ({packageNames, onDone}) => {
           onClose={() => setChange(null)}
         />
       )}
-    </View>
+    </ActionBar>
   );
 };
-
-const styles = StyleSheet.create({
-  bar: {paddingHorizontal: 16, paddingVertical: 8},
-});
 
 export default React.memo(BulkActions);

@@ -6,18 +6,24 @@ import CheckRow from '../../components/CheckRow';
 import Group from '../../components/Group';
 import SwitchRow from '../../components/SwitchRow';
 import useFormats from '../../hooks/useFormats';
-import {lacksSchedule} from '../../rules/AppRules';
+import {neverBringBack} from '../../rules/QuietWeek';
+import {follows} from '../../rules/Schedules';
 import {selectSchedules} from '../../store/Selectors';
 import {listNames} from '../../wording/Counts';
 import {nameSchedule} from '../../wording/Rules';
 import {describeDays} from '../../wording/Times';
 import {toggled} from '../common/Toggled';
+import NeverBack from '../schedules/NeverBack';
+import QuietWeek from '../schedules/QuietWeek';
 
-const FollowedSchedules = ({rule, onChange}) => {
+const FollowedSchedules = ({label, rule, onChange}) => {
   const navigation = useNavigation();
   const formats = useFormats();
   const schedules = useSelector(selectSchedules);
   const {scheduleIds} = rule;
+  const followed = schedules.filter(
+    each => each.enabled && follows(rule, each),
+  );
   const hasAny = schedules.length > 0;
   const remedy = hasAny
     ? {
@@ -65,7 +71,9 @@ const FollowedSchedules = ({rule, onChange}) => {
             ))}
         </Group>
       )}
-      {lacksSchedule(rule, schedules) && (
+      {followed.length > 0 && <QuietWeek schedules={followed} />}
+      {neverBringBack(followed) && <NeverBack subjects={[{label}]} />}
+      {followed.length === 0 && (
         <Banner
           tone="sand"
           icon="info-outline"

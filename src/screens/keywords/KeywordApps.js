@@ -6,7 +6,7 @@ import {nameApps} from '../../wording/Rules';
 import AppsDialog from '../common/AppsDialog';
 
 /** Chooses where a keyword applies: in `packages` or, for null, in all apps. */
-const KeywordApps = ({packages, onChange}) => {
+const KeywordApps = ({packages, note, onChange}) => {
   const apps = useSelector(selectAppsByPackage);
   const [isChoosing, setIsChoosing] = useState(false);
   const absent = (packages ?? [])
@@ -20,6 +20,7 @@ const KeywordApps = ({packages, onChange}) => {
     <>
       <RadioGroup
         title="Where"
+        note={note}
         options={[
           {value: false, label: 'All apps'},
           {

@@ -1,25 +1,36 @@
 import React from 'react';
+import {useSelector} from 'react-redux';
 import ChipGroup from '../../components/ChipGroup';
 import Group from '../../components/Group';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
+import useDeleteKeyword from '../../hooks/useDeleteKeyword';
 import useDraft from '../../hooks/useDraft';
+import {newKeyword} from '../../rules/Keywords';
 import {saveKeyword} from '../../store/edits/RuleEdits';
+import {selectOverruling} from '../../store/RuleViews';
+import {describeIdle} from '../../wording/Keywords';
 import {ACTIONS, optionsOf} from '../../wording/Rules';
 import Editor from '../common/Editor';
 import KeywordApps from './KeywordApps';
-import KeywordField, {NEW_KEYWORD} from './KeywordField';
+import KeywordField from './KeywordField';
 import KeywordPreview from './KeywordPreview';
 
 const KINDS = optionsOf(ACTIONS);
 
 const KeywordEditorScreen = ({route}) => {
-  const form = useDraft({...NEW_KEYWORD, ...route.params.keyword}, saveKeyword);
+  const {keyword} = route.params;
+  const form = useDraft(newKeyword(keyword), saveKeyword, () => ({
+    text: `“${form.draft.text.trim()}” saved`,
+  }));
+  const overruling = useSelector(selectOverruling);
+  const remove = useDeleteKeyword();
   const {draft, change} = form;
   const isUnsaved = !draft.id && draft.text !== '';
   return (
     <Editor
       title={draft.id ? 'Edit keyword' : 'New keyword'}
+      onDelete={draft.id && (() => remove(keyword))}
       form={{...form, isChanged: form.isChanged || isUnsaved}}>
       <KeywordField form={form} />
       <Section
@@ -39,9 +50,15 @@ const KeywordEditorScreen = ({route}) => {
           isOn={draft.wholeWord}
           onChange={wholeWord => change({wholeWord})}
         />
+        <SwitchRow
+          title="Enabled"
+          isOn={draft.enabled}
+          onChange={enabled => change({enabled})}
+        />
       </Group>
       <KeywordApps
         packages={draft.packages}
+        note={describeIdle(overruling(draft))}
         onChange={packages => change({packages})}
       />
       <KeywordPreview draft={draft} />

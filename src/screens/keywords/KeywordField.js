@@ -1,8 +1,6 @@
 import React from 'react';
 import Field from '../../components/Field';
 
-export const NEW_KEYWORD = {text: '', wholeWord: false, packages: null};
-
 const KeywordField = ({form, ...props}) => (
   <Field
     label="Word or phrase"

@@ -12,9 +12,11 @@ import NotificationSummary from '../common/NotificationSummary';
 /** What the keyword being typed would match. */
 const KeywordPreview = ({draft}) => {
   const formats = useFormats();
-  const {data: preview, hasFailed} = useQuery(
-    useMemo(() => previewKeyword(draft), [draft]),
-  );
+  const {
+    data: preview,
+    hasFailed,
+    isLocked,
+  } = useQuery(useMemo(() => previewKeyword(draft), [draft]));
   if (!preview) {
     return hasFailed ? (
       <Section note="The preview could not be loaded." />
@@ -27,7 +29,9 @@ const KeywordPreview = ({draft}) => {
   return (
     <View style={shared.stack}>
       {groups.length === 0 && (
-        <Section note="It matches nothing showing now, and nothing recent in History." />
+        <Section
+          note={`It matches nothing showing now${isLocked ? '. History is locked' : ', and nothing recent in History'}.`}
+        />
       )}
       {groups.map(({title, items}) => (
         <Group key={title} title={title}>
@@ -35,7 +39,7 @@ const KeywordPreview = ({draft}) => {
             <Surface key={item.id ?? item.key}>
               <NotificationSummary
                 item={item}
-                query={preview.query}
+                matcher={preview.matcher}
                 time={formats.day(formats.dayOf(item.postedAt))}
               />
             </Surface>

@@ -5,13 +5,15 @@ import Row from '../../components/Row';
 import Surface from '../../components/Surface';
 import Toggle from '../../components/Toggle';
 import shared from '../../Styles';
+import {joinNotes} from '../../wording/Counts';
 
-const KeywordRow = ({keyword, detail, onEdit, onToggle, onDelete}) => (
+const KeywordRow = ({keyword, detail, warning, onEdit, onToggle, onDelete}) => (
   <Surface style={styles.row}>
     <Row
-      aria-label={`Edit ${keyword.text}, ${detail}`}
+      aria-label={`Edit ${keyword.text}, ${joinNotes(detail, warning)}`}
       title={keyword.text}
-      detail={detail}
+      overline={detail}
+      detail={warning}
       onPress={() => onEdit(keyword)}
       style={shared.fill}
     />

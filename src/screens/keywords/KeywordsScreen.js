@@ -1,45 +1,29 @@
-import React, {useCallback, useMemo, useState} from 'react';
+import React, {useCallback, useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import ChipGroup from '../../components/ChipGroup';
 import EmptyState from '../../components/EmptyState';
 import Heading from '../../components/Heading';
 import List from '../../components/List';
-import {ACTION} from '../../Constants';
+import {MODE} from '../../Constants';
 import useAction from '../../hooks/useAction';
-import {deleteKeyword, saveKeyword} from '../../store/edits/RuleEdits';
+import useDeleteKeyword from '../../hooks/useDeleteKeyword';
+import {allows} from '../../rules/Keywords';
+import {saveKeyword} from '../../store/edits/RuleEdits';
 import {selectAppsByPackage} from '../../store/phone/Apps';
+import {selectOverruling} from '../../store/RuleViews';
 import {selectKeywords} from '../../store/Selectors';
 import shared from '../../Styles';
-import {ACTIONS, describeKeyword, optionsOf} from '../../wording/Rules';
+import {describeIdle, describeKeyword} from '../../wording/Keywords';
 import Screen from '../common/Screen';
 import KeywordRow from './KeywordRow';
 import QuickAdd from './QuickAdd';
-
-const KINDS = optionsOf(ACTIONS);
-const EMPTY = {
-  [ACTION.HIDE]: {
-    icon: 'sell',
-    tone: 'sand',
-    title: 'No keywords yet',
-    text: 'A notification that contains one of your keywords is hidden and saved in History. Priority apps are never affected.',
-  },
-  [ACTION.ALLOW]: {
-    icon: 'verified',
-    tone: 'teal',
-    title: 'No always-allow words yet',
-    text: 'Add a name or a word, such as “school”. A notification with it in its text or sender gets through Focus, Quiet Hours and keywords.',
-  },
-};
 
 const KeywordsScreen = ({navigation}) => {
   const act = useAction();
   const apps = useSelector(selectAppsByPackage);
   const keywords = useSelector(selectKeywords);
-  const [action, setAction] = useState(ACTION.HIDE);
-  const newestFirst = useMemo(
-    () => keywords.filter(keyword => keyword.action === action).reverse(),
-    [keywords, action],
-  );
+  const overruling = useSelector(selectOverruling);
+  const remove = useDeleteKeyword();
+  const newestFirst = useMemo(() => keywords.slice().reverse(), [keywords]);
 
   const edit = useCallback(
     keyword => navigation.navigate('KeywordEditor', {keyword}),
@@ -49,21 +33,16 @@ const KeywordsScreen = ({navigation}) => {
     ({id}, enabled) => act(saveKeyword({id, enabled})),
     [act],
   );
-  const remove = useCallback(
-    keyword =>
-      act(deleteKeyword(keyword.id), {
-        toNotice: () => ({
-          text: `“${keyword.text}” deleted`,
-          undo: saveKeyword(keyword),
-        }),
-      }),
-    [act],
-  );
 
   const renderKeyword = ({item}) => (
     <KeywordRow
       keyword={item}
       detail={describeKeyword(item, apps)}
+      warning={describeIdle(
+        overruling(item).filter(
+          app => item.packages || (allows(item) && app.mode === MODE.BLOCK),
+        ),
+      )}
       onEdit={edit}
       onToggle={toggle}
       onDelete={remove}
@@ -78,17 +57,18 @@ const KeywordsScreen = ({navigation}) => {
         style={shared.gutter}
         ListHeaderComponent={
           <>
-            <ChipGroup
-              label="Kind of word"
-              options={KINDS}
-              value={action}
-              onChange={setAction}
-            />
-            <QuickAdd action={action} />
+            <QuickAdd />
             {newestFirst.length > 0 && <Heading>Your words</Heading>}
           </>
         }
-        ListEmptyComponent={<EmptyState {...EMPTY[action]} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="sell"
+            tone="sand"
+            title="No keywords yet"
+            text="A keyword hides the notifications that contain it. An always-allow word, such as “school”, gets them through Focus and Quiet Hours."
+          />
+        }
       />
     </Screen>
   );

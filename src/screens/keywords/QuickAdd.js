@@ -1,39 +1,48 @@
 import {useNavigation} from '@react-navigation/native';
-import React, {useMemo} from 'react';
+import React, {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
-import {ACTION, SUGGESTED_KEYWORDS} from '../../Constants';
-import useAction from '../../hooks/useAction';
+import ChipGroup from '../../components/ChipGroup';
+import ChoiceDialog from '../../components/ChoiceDialog';
+import {ACTION} from '../../Constants';
 import useDraft from '../../hooks/useDraft';
-import {findDuplicate} from '../../rules/Keywords';
-import {saveKeyword} from '../../store/edits/RuleEdits';
+import {findDuplicate, newKeyword, splitList} from '../../rules/Keywords';
+import {saveKeywords} from '../../store/edits/RuleEdits';
 import {selectKeywords} from '../../store/Selectors';
 import shared from '../../Styles';
+import {listNames, plural} from '../../wording/Counts';
+import {ACTIONS, optionsOf} from '../../wording/Rules';
 import DiscardGuard from '../common/DiscardGuard';
-import KeywordField, {NEW_KEYWORD} from './KeywordField';
+import KeywordField from './KeywordField';
 import KeywordPreview from './KeywordPreview';
+import Suggestions from './Suggestions';
 
-const QuickAdd = ({action}) => {
-  const act = useAction();
+const KINDS = optionsOf(ACTIONS);
+const BLANK = {text: ''};
+
+const QuickAdd = () => {
   const navigation = useNavigation();
   const keywords = useSelector(selectKeywords);
-  const form = useDraft(NEW_KEYWORD, fields =>
-    saveKeyword({...fields, action}),
+  const [action, setAction] = useState(ACTION.HIDE);
+  const [listed, setListed] = useState(null);
+  const form = useDraft(BLANK, ({text}, texts = [text]) =>
+    saveKeywords(texts.map(each => ({text: each, action}))),
   );
-  const draft = useMemo(() => ({...form.draft, action}), [form.draft, action]);
-  const suggestions = useMemo(
-    () =>
-      action === ACTION.HIDE
-        ? SUGGESTED_KEYWORDS.filter(text => !findDuplicate({text}, keywords))
-        : [],
-    [action, keywords],
-  );
+  const {text} = form.draft;
+  const draft = useMemo(() => newKeyword({text, action}), [text, action]);
 
-  const add = async () => (await form.submit()) && form.change(NEW_KEYWORD);
+  const save = async texts => (await form.submit(texts)) && form.change(BLANK);
+  const add = () => {
+    const words = splitList(text);
+    const fresh = words.filter(word => !findDuplicate({text: word}, keywords));
+    return words.length > 1
+      ? setListed(fresh.length > 0 ? fresh : words)
+      : save();
+  };
   const openEditor = () => {
-    form.change(NEW_KEYWORD);
+    form.change(BLANK);
     navigation.navigate('KeywordEditor', {keyword: draft});
   };
 
@@ -45,6 +54,12 @@ const QuickAdd = ({action}) => {
         onSubmitEditing={add}
         trailing={<Button tone="primary" label="Add" onPress={add} />}
       />
+      <ChipGroup
+        label="Kind of word to add"
+        options={KINDS}
+        value={action}
+        onChange={setAction}
+      />
       <View style={shared.chips}>
         {form.isChanged ? (
           <Chip
@@ -53,22 +68,29 @@ const QuickAdd = ({action}) => {
             onPress={openEditor}
           />
         ) : (
-          suggestions.map(text => (
-            <Chip
-              key={text}
-              icon="add"
-              label={text}
-              aria-label={`Add ${text}`}
-              onPress={() => act(saveKeyword({text}))}
-            />
-          ))
+          <Suggestions action={action} />
         )}
       </View>
       <KeywordPreview draft={draft} />
+      {listed && (
+        <ChoiceDialog
+          title="Is this a list?"
+          options={[
+            {
+              value: listed,
+              label: `Add ${plural(listed.length, 'word')}`,
+              detail: listNames(listed, 8),
+            },
+            {value: [text], label: 'Add as one phrase', detail: text},
+          ]}
+          onChoose={save}
+          onClose={() => setListed(null)}
+        />
+      )}
     </View>
   );
 };
 
-const styles = StyleSheet.create({form: {gap: 4, paddingVertical: 12}});
+const styles = StyleSheet.create({form: {gap: 4, paddingBottom: 12}});
 
 export default React.memo(QuickAdd);

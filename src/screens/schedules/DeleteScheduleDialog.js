@@ -2,10 +2,8 @@ import React from 'react';
 import {useSelector} from 'react-redux';
 import MessageDialog from '../../components/MessageDialog';
 import useAction from '../../hooks/useAction';
-import {isSilencedBy, lacksSchedule} from '../../rules/AppRules';
 import {deleteSchedule} from '../../store/edits/RuleEdits';
-import {selectListedRules} from '../../store/phone/Apps';
-import {selectSchedules} from '../../store/Selectors';
+import {selectQuietSubjects} from '../../store/RuleViews';
 import {listLabels} from '../../wording/Counts';
 import {nameSchedule} from '../../wording/Rules';
 
@@ -13,13 +11,13 @@ const NAMED_APPS = 12;
 
 const DeleteScheduleDialog = ({schedule, onClose}) => {
   const act = useAction();
-  const others = useSelector(selectSchedules).filter(
-    ({id}) => id !== schedule.id,
+  const isThis = ({id}) => id === schedule.id;
+  const affected = useSelector(selectQuietSubjects).filter(each =>
+    each.schedules.some(isThis),
   );
-  const affected = useSelector(selectListedRules).filter(rule =>
-    isSilencedBy(rule, schedule),
+  const stranded = affected.filter(each =>
+    each.schedules.every(other => isThis(other) || !other.enabled),
   );
-  const stranded = affected.filter(rule => lacksSchedule(rule, others));
   const message = [
     affected.length > 0
       ? `It will no longer silence ${listLabels(affected, NAMED_APPS)}.`

@@ -1,23 +1,31 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Label from '../../components/Label';
 import Surface from '../../components/Surface';
 import SwipeToDelete from '../../components/SwipeToDelete';
 import Toggle from '../../components/Toggle';
 import Touchable from '../../components/Touchable';
-import shared, {RADIUS} from '../../Styles';
+import {RADIUS} from '../../Styles';
+import {joinNotes} from '../../wording/Counts';
 import {nameSchedule} from '../../wording/Rules';
 import DayLetters from './DayLetters';
+
+const describeEffect = ({enabled, bringBack}, appNames, isEndless) =>
+  enabled
+    ? joinNotes(
+        appNames ? `Silences ${appNames}` : 'Silences no app yet',
+        bringBack && !isEndless && 'Brings them back',
+      )
+    : 'Switched off';
 
 const ScheduleCard = ({
   schedule,
   range,
   appNames,
+  isEndless,
   onEdit,
   onToggle,
-  onAddApps,
   onDelete,
 }) => {
   const name = nameSchedule(schedule);
@@ -46,21 +54,13 @@ const ScheduleCard = ({
       </View>
       <View style={styles.foot}>
         <Label kind="detail" color="muted" style={styles.apps}>
-          {appNames ? `Silences ${appNames}` : 'Silences no app yet'}
-          {schedule.bringBack && ' · Brings them back'}
+          {describeEffect(schedule, appNames, isEndless)}
         </Label>
-        <View style={shared.actions}>
-          <Button
-            label="Add apps"
-            aria-label={`Add apps to ${name}`}
-            onPress={() => isSwiping || onAddApps(schedule)}
-          />
-          <IconButton
-            icon="delete-outline"
-            label={`Delete ${name}`}
-            onPress={() => onDelete(schedule)}
-          />
-        </View>
+        <IconButton
+          icon="delete-outline"
+          label={`Delete ${name}`}
+          onPress={() => onDelete(schedule)}
+        />
       </View>
     </Surface>
   );

@@ -1,18 +1,21 @@
 import React from 'react';
 import {View} from 'react-native';
+import ChipGroup from '../../components/ChipGroup';
 import ErrorText from '../../components/ErrorText';
 import Field from '../../components/Field';
 import Group from '../../components/Group';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
-import {EVERY_DAY} from '../../Constants';
+import {EVERY_DAY, WEEKDAYS, WEEKEND} from '../../Constants';
 import useDraft from '../../hooks/useDraft';
 import {endsNextDay} from '../../rules/Schedules';
 import {saveSchedule} from '../../store/edits/RuleEdits';
 import shared from '../../Styles';
+import {HOLDING_LIMIT} from '../../wording/Rules';
 import Editor from '../common/Editor';
 import TimeField from '../common/TimeField';
 import DayPicker from './DayPicker';
+import ScheduleApps from './ScheduleApps';
 
 const NEW_SCHEDULE = {
   name: '',
@@ -21,14 +24,27 @@ const NEW_SCHEDULE = {
   days: EVERY_DAY,
   enabled: true,
   bringBack: false,
+  allWorkApps: false,
 };
 
-const describeEnd = draft =>
-  endsNextDay(draft) &&
-  `Ends next day${draft.startMinute === draft.endMinute ? ', after a full 24 hours' : ''}`;
+const SHORTCUTS = [
+  {label: 'Every day', value: EVERY_DAY},
+  {label: 'Weekdays', value: WEEKDAYS},
+  {label: 'Weekend', value: WEEKEND},
+];
+
+const describeEnd = ({startMinute, endMinute}) => {
+  if (startMinute !== endMinute) {
+    return endsNextDay({startMinute, endMinute}) && 'Ends next day';
+  }
+  return startMinute === 0 ? 'All day' : 'Ends next day, after a full 24 hours';
+};
 
 const ScheduleEditorScreen = ({route}) => {
-  const form = useDraft(route.params?.schedule ?? NEW_SCHEDULE, saveSchedule);
+  const form = useDraft(
+    {...(route.params?.schedule ?? NEW_SCHEDULE), ticks: {}},
+    saveSchedule,
+  );
   const {draft, errors, change} = form;
   return (
     <Editor title={draft.id ? 'Edit schedule' : 'New schedule'} form={form}>
@@ -54,8 +70,15 @@ const ScheduleEditorScreen = ({route}) => {
       </Section>
       <Section title={endsNextDay(draft) ? 'Starts on' : 'Days'}>
         <DayPicker days={draft.days} onChange={days => change({days})} />
+        <ChipGroup
+          label="Usual days"
+          options={SHORTCUTS}
+          value={draft.days}
+          onChange={days => change({days})}
+        />
         <ErrorText>{errors.days}</ErrorText>
       </Section>
+      <ScheduleApps draft={draft} onChange={change} />
       <Group>
         <SwitchRow
           title="Enabled"
@@ -64,7 +87,7 @@ const ScheduleEditorScreen = ({route}) => {
         />
         <SwitchRow
           title="Bring back afterwards"
-          detail="Snoozes what it hides, so the originals return at the end with their reply buttons. A snooze cannot be cut short, and Android may hold that chat’s later messages with it, even always-allowed ones."
+          detail={HOLDING_LIMIT}
           isOn={draft.bringBack}
           onChange={bringBack => change({bringBack})}
         />

@@ -1,5 +1,5 @@
 import React, {useCallback, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -7,25 +7,24 @@ import Fab, {FAB_CLEARANCE} from '../../components/Fab';
 import List from '../../components/List';
 import useAction from '../../hooks/useAction';
 import useFormats from '../../hooks/useFormats';
-import {isSilencedBy, lacksSchedule} from '../../rules/AppRules';
+import {neverBringBack} from '../../rules/QuietWeek';
 import {saveSchedule} from '../../store/edits/RuleEdits';
-import {selectListedRules} from '../../store/phone/Apps';
+import {selectQuietSubjects} from '../../store/RuleViews';
 import {selectSchedules} from '../../store/Selectors';
+import shared from '../../Styles';
 import {listLabels} from '../../wording/Counts';
 import Screen from '../common/Screen';
-import AddAppsDialog from './AddAppsDialog';
 import DeleteScheduleDialog from './DeleteScheduleDialog';
+import QuietWeek from './QuietWeek';
 import ScheduleCard from './ScheduleCard';
-import StrandedApps from './StrandedApps';
+import ScheduleWarnings from './ScheduleWarnings';
 
 const SchedulesScreen = ({navigation}) => {
   const act = useAction();
   const formats = useFormats();
   const schedules = useSelector(selectSchedules);
-  const rules = useSelector(selectListedRules);
+  const subjects = useSelector(selectQuietSubjects);
   const [deleting, setDeleting] = useState(null);
-  const [filling, setFilling] = useState(null);
-  const stranded = rules.filter(rule => lacksSchedule(rule, schedules));
 
   const edit = useCallback(
     schedule => navigation.navigate('ScheduleEditor', {schedule}),
@@ -36,20 +35,23 @@ const SchedulesScreen = ({navigation}) => {
     [act],
   );
 
-  const renderSchedule = ({item}) => (
-    <ScheduleCard
-      schedule={item}
-      range={formats.range(item)}
-      appNames={listLabels(
-        rules.filter(rule => isSilencedBy(rule, item)),
-        2,
-      )}
-      onEdit={edit}
-      onToggle={toggle}
-      onAddApps={setFilling}
-      onDelete={setDeleting}
-    />
-  );
+  const renderSchedule = ({item}) => {
+    const silenced = subjects.filter(each => each.schedules.includes(item));
+    return (
+      <ScheduleCard
+        schedule={item}
+        range={formats.range(item)}
+        appNames={listLabels(silenced, 2)}
+        isEndless={
+          item.bringBack &&
+          silenced.some(each => neverBringBack(each.schedules))
+        }
+        onEdit={edit}
+        onToggle={toggle}
+        onDelete={setDeleting}
+      />
+    );
+  };
 
   return (
     <Screen
@@ -67,7 +69,10 @@ const SchedulesScreen = ({navigation}) => {
         initialNumToRender={5}
         style={styles.list}
         ListHeaderComponent={
-          stranded.length > 0 ? <StrandedApps rules={stranded} /> : null
+          <View style={shared.stack}>
+            <ScheduleWarnings />
+            {schedules.length > 0 && <QuietWeek schedules={schedules} />}
+          </View>
         }
         ListEmptyComponent={
           <EmptyState
@@ -84,9 +89,6 @@ const SchedulesScreen = ({navigation}) => {
           schedule={deleting}
           onClose={() => setDeleting(null)}
         />
-      )}
-      {filling && (
-        <AddAppsDialog schedule={filling} onClose={() => setFilling(null)} />
       )}
     </Screen>
   );

@@ -2,16 +2,16 @@ import React from 'react';
 import StatePanel from '../../components/StatePanel';
 import useFormats from '../../hooks/useFormats';
 import {REASONS} from '../../wording/Rules';
-import {explainVerdict} from '../../wording/Verdicts';
+import {describeReturn, explainCause} from '../../wording/Verdicts';
 
 const SHOWN = {tone: 'soft', icon: 'notifications-active'};
 
 const Outcome = ({verdict, appLabel}) => {
   const formats = useFormats();
-  const {isHidden, step, returnsAt} = verdict;
-  const {tone, icon} = isHidden ? REASONS[step] : SHOWN;
+  const {isHidden, cause, returnsAt} = verdict;
+  const {tone, icon} = isHidden ? REASONS[cause.kind] : SHOWN;
   const comeback = returnsAt
-    ? ` It would come back at ${formats.moment(returnsAt)}.`
+    ? ` It would come back ${describeReturn(returnsAt, formats)}.`
     : '';
   return (
     <StatePanel
@@ -19,7 +19,7 @@ const Outcome = ({verdict, appLabel}) => {
       tone={tone}
       icon={icon}
       headline={isHidden ? 'It would be hidden' : 'It would show'}
-      text={explainVerdict(verdict, appLabel) + comeback}
+      text={explainCause(cause, appLabel) + comeback}
     />
   );
 };

@@ -6,7 +6,7 @@ import LinkRow from '../../components/LinkRow';
 import {selectApps, selectIconOf} from '../../store/phone/Apps';
 import AppListDialog from '../common/AppListDialog';
 
-const SenderApp = ({app, onChange}) => {
+const SenderApp = ({app, onChange, children}) => {
   const apps = useSelector(selectApps);
   const icon = useSelector(state => selectIconOf(state, app.packageName));
   const [isChoosing, setIsChoosing] = useState(false);
@@ -23,6 +23,7 @@ const SenderApp = ({app, onChange}) => {
           detail="Choose another app"
           onPress={() => setIsChoosing(true)}
         />
+        {children}
       </Group>
       {isChoosing && (
         <AppListDialog
