@@ -6,8 +6,8 @@ const addWeeknights = async app => {
   await app.type('Name (optional)', 'Night');
   await app.setTime('Start time', '22:00');
   await app.setTime('End time', '07:00');
-  await app.role('checkbox', 'Saturday').click();
-  await app.role('checkbox', 'Sunday').click();
+  await app.pick('checkbox', 'Saturday');
+  await app.pick('checkbox', 'Sunday');
   await expect(app.text('Ends next day')).toBeVisible();
   await app.tap('Save');
   await app.setMode('Natter', 'Quiet Hours only');
@@ -70,7 +70,7 @@ test('5. a schedule that is off stays listed and hides nothing', async ({
 }) => {
   await addWeeknights(app);
   await app.tab('Schedules');
-  await app.role('switch', 'Night').click();
+  await app.pick('switch', 'Night');
   await phone.setClock('2027-01-05T23:00');
   await phone.post('Natter', 'Hello');
   await expect(phone.shade).toHaveCount(1);
@@ -120,7 +120,7 @@ test('8. a keyword hides, but not from a Priority app', async ({
   await phone.post('Acorn Bank', 'Big SALE today');
   await expect(phone.shade).toHaveText([/Acorn Bank/]);
   await app.tab('History');
-  await app.entries.click();
+  await app.press(app.entries);
   await expect(app.text('Keyword “sale”')).toBeVisible();
 });
 
@@ -169,6 +169,8 @@ test('11. retention deletes old entries, unless it is manual', async ({
   await app.answer('Change');
   await postAndWait('Old');
   await expect(app.text('Nothing hidden yet')).toBeVisible();
+  await phone.press('+1 day');
+  await phone.press('Reopen the app');
   await app.pickSetting('Until cleared');
   await postAndWait('Kept');
   await expect(app.entries).toHaveText([/Kept/]);

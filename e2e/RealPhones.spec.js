@@ -9,11 +9,12 @@ test('Home tells no access from not connected, and catches up', async ({
   await phone.flip('Listener connected', false);
   await expect(app.role('alert')).toContainText('Not connected');
   await phone.post('Natter', 'Missed');
-  await app.tap('Reconnect');
+  await phone.flip('Listener connected', true);
   await expect(app.text('1 hidden today')).toBeVisible();
   await expect(app.role('alert')).toHaveCount(0);
   await phone.flip('Access granted', false);
   await phone.press('Reboot');
+  await expect(app.role('alert')).toContainText('Filtering has stopped');
   await app.tap('Continue without access');
   await expect(app.role('alert')).toContainText('Notification access is off');
 });
@@ -44,17 +45,22 @@ test('Focus copes with awkward notifications', async ({app, phone}) => {
     /Winter sale/,
     /Interview/,
   ]);
-  await app.entries.first().click();
+  await app.press(app.entries.first());
   await expect(app.text('Shortened')).toBeVisible();
 });
 
 test('failures are shown, and logged in Diagnostics', async ({app, phone}) => {
   await phone.press(/^Focus tile/);
   await phone.flip('History writes fail', true);
-  await phone.flip('Cancels fail', true);
   await phone.post('Natter', 'Hello');
-  await expect(app.text('1 entry waiting')).toBeVisible();
+  await expect(app.text('History cannot be saved')).toBeVisible();
   await phone.flip('History writes fail', false);
+  await phone.flip('Cancels fail', true);
+  await phone.press('+25 min');
+  await expect(app.role('alert')).toContainText(
+    'Could not hide 1 notification',
+  );
+  await expect(app.text('0 hidden today')).toBeVisible();
   await app.tab('History');
   await expect(app.entries).toHaveText([/Not removed.*Hello/]);
   await phone.flip('Settings writes fail', true);
@@ -76,6 +82,23 @@ test('damaged rules are reported, and can be started over', async ({
   await expect(app.dialog).toContainText('your keywords');
   await app.answer('Start over');
   await expect(app.text('Normal')).toBeVisible();
+});
+
+test('Home tells of a damaged History and of lost settings', async ({
+  app,
+  phone,
+}) => {
+  await phone.press(/^Focus tile/);
+  await phone.press('Flood of 1,000');
+  await phone.press('Lose the stored values');
+  await expect(app.text('Your settings were missing')).toBeVisible();
+  await app.tap('Dismiss');
+  await phone.press('Damage a page of History');
+  await app.tab('History');
+  await app.type('Search History', '"item 10"');
+  await expect(app.entries.last()).toHaveText(/item 100$/);
+  await app.tab('Home');
+  await expect(app.text(/kept the 9\d\d entries/)).toBeVisible();
 });
 
 test('times and days follow the phone at once', async ({app, phone}) => {

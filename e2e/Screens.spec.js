@@ -88,15 +88,15 @@ test('long names and right-to-left text hold', async ({app, phone, page}) => {
   );
   await phone.press('Right to left');
   await app.tap('Stop Focus');
-  await app.text('See them all').scrollIntoViewIfNeeded();
+  await app.text('Your week').scrollIntoViewIfNeeded();
   await checkLayout(page, 'home');
   await app.tab('Schedules');
   await app.tap('Add schedule');
   await app.type('Name (optional)', long);
-  await app.tap('Save');
-  await app.tap(/^Add apps/);
+  await app.tap(/^Apps/);
   await checkLayout(page, 'dialog');
   await app.tickApps(long);
+  await app.tap('Save');
   await checkLayout(page, 'schedules');
   await app.openRule(long);
   await checkLayout(page, 'rule');
@@ -105,7 +105,7 @@ test('long names and right-to-left text hold', async ({app, phone, page}) => {
   await expect(app.entries).toHaveCount(2);
   await checkLayout(page, 'history');
   for (const index of [0, 1]) {
-    await app.entries.nth(index).click();
+    await app.press(app.entries.nth(index));
     await expect(app.text('Why it was hidden')).toBeVisible();
     await checkLayout(page, `detail-${index}`);
     await app.tap('Back');

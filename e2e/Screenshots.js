@@ -2,7 +2,9 @@ import {test} from './support/Test';
 import {tour} from './support/Tour';
 
 // These are kept in the repository; every other stop goes to build/.
-const KEPT = `onboarding home home-week focus apps app-rule schedules
+const KEPT =
+  `onboarding home showing-now week recap transcript conversations app-parts
+  focus apps app-rule schedules
   schedule-editor keywords keyword-editor history history-detail settings tester
   diagnostics`.split(/\s+/);
 const ANIMATION_TIME = 350;

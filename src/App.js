@@ -8,8 +8,9 @@ import Navigation from './Navigation';
 import NoticeHost from './screens/common/NoticeHost';
 import ThemeProvider from './screens/common/ThemeProvider';
 import {TimePickerContext} from './screens/common/TimeField';
-import {logEvent, reportUnexpected} from './store/Diagnostics';
+import {logEvent} from './store/Diagnostics';
 import {watchPhone} from './store/phone/Lifecycle';
+import {reportUnexpected} from './store/Reporting';
 
 const App = ({store, TimePicker}) => {
   useEffect(() => store.dispatch(watchPhone()), [store]);

@@ -4,10 +4,14 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React, {useEffect, useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {LISTENER} from './Constants';
+import useOpenRecap from './hooks/useOpenRecap';
 import AppRuleScreen from './screens/apps/AppRuleScreen';
 import AppsScreen from './screens/apps/AppsScreen';
+import DeliveryTimesScreen from './screens/apps/DeliveryTimesScreen';
 import TabBar from './screens/common/TabBar';
 import {toNavigationTheme} from './screens/common/ThemeProvider';
+import RecapScreen from './screens/conversations/RecapScreen';
+import TranscriptScreen from './screens/conversations/TranscriptScreen';
 import FocusScreen from './screens/focus/FocusScreen';
 import HistoryDetailScreen from './screens/history/HistoryDetailScreen';
 import HistoryScreen from './screens/history/HistoryScreen';
@@ -15,12 +19,14 @@ import HomeScreen from './screens/home/HomeScreen';
 import KeywordEditorScreen from './screens/keywords/KeywordEditorScreen';
 import KeywordsScreen from './screens/keywords/KeywordsScreen';
 import OnboardingScreen from './screens/onboarding/OnboardingScreen';
+import PartsScreen from './screens/parts/PartsScreen';
 import ScheduleEditorScreen from './screens/schedules/ScheduleEditorScreen';
 import SchedulesScreen from './screens/schedules/SchedulesScreen';
 import DiagnosticsScreen from './screens/settings/DiagnosticsScreen';
 import SettingsScreen from './screens/settings/SettingsScreen';
 import TesterScreen from './screens/tester/TesterScreen';
-import {getClock, watchReminder} from './store/phone/Phone';
+import WeekScreen from './screens/week/WeekScreen';
+import {watchReminder} from './store/phone/Phone';
 import {selectListener} from './store/Selectors';
 import {usePalette} from './Styles';
 
@@ -32,17 +38,11 @@ const renderTabBar = ({state, navigation}) => (
   <TabBar state={state} navigation={navigation} />
 );
 
-const Tabs = ({navigation}) => {
+const Tabs = () => {
   const dispatch = useDispatch();
+  const openRecap = useOpenRecap();
 
-  useEffect(() => {
-    const openRecap = () =>
-      navigation.popTo('Tabs', {
-        screen: 'Home',
-        params: {recapOpenedAt: dispatch(getClock()).now()},
-      });
-    return dispatch(watchReminder(openRecap));
-  }, [dispatch, navigation]);
+  useEffect(() => dispatch(watchReminder(openRecap)), [dispatch, openRecap]);
 
   return (
     <Tab.Navigator screenOptions={OPTIONS} tabBar={renderTabBar}>
@@ -53,6 +53,24 @@ const Tabs = ({navigation}) => {
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
+};
+
+const STACKED = {
+  Tabs,
+  Focus: FocusScreen,
+  Recap: RecapScreen,
+  Week: WeekScreen,
+  AppRule: AppRuleScreen,
+  Parts: PartsScreen,
+  DeliveryTimes: DeliveryTimesScreen,
+  ScheduleEditor: ScheduleEditorScreen,
+  Keywords: KeywordsScreen,
+  KeywordEditor: KeywordEditorScreen,
+  Entries: HistoryScreen,
+  HistoryDetail: HistoryDetailScreen,
+  Transcript: TranscriptScreen,
+  Tester: TesterScreen,
+  Diagnostics: DiagnosticsScreen,
 };
 
 const Navigation = () => {
@@ -66,27 +84,9 @@ const Navigation = () => {
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={OPTIONS}>
         {isPastGate ? (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Focus" component={FocusScreen} />
-            <Stack.Screen name="AppRule" component={AppRuleScreen} />
-            <Stack.Screen
-              name="ScheduleEditor"
-              component={ScheduleEditorScreen}
-            />
-            <Stack.Screen name="Keywords" component={KeywordsScreen} />
-            <Stack.Screen
-              name="KeywordEditor"
-              component={KeywordEditorScreen}
-            />
-            <Stack.Screen name="Entries" component={HistoryScreen} />
-            <Stack.Screen
-              name="HistoryDetail"
-              component={HistoryDetailScreen}
-            />
-            <Stack.Screen name="Tester" component={TesterScreen} />
-            <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
-          </>
+          Object.entries(STACKED).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}

@@ -68,7 +68,7 @@ test('a late search result never replaces a newer one', async () => {
   let release;
   phone.faults.before = (call, [, values]) =>
     call === 'database.query' &&
-    values.includes('APPLES') &&
+    values.includes('%APPLES%') &&
     new Promise(resolve => (release = resolve));
   await type('Search History', 'apples');
   await type('Search History', 'pears');

@@ -1,19 +1,34 @@
 import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 
+// Two taps in one place, sooner than this, are taken for a double tap.
+const PACE = 400;
+
 /** Works the app as its user does: by what the screen in front says. */
 export const driveApp = page => {
   const app = page.getByRole('main');
   const dialog = page.getByRole('dialog');
   const role = (kind, name) => app.getByRole(kind, {name, exact: true});
-  const tap = name => role('button', name).click();
-  const tab = name => app.getByRole('tab', {name}).click();
+  let last = {};
+  const press = async control => {
+    await control.hover();
+    const box = await control.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    if (Math.hypot(x - last.x, y - last.y) < 150) {
+      await page.waitForTimeout(Math.max(0, last.at + PACE - Date.now()));
+    }
+    await control.click();
+    last = {x, y, at: Date.now()};
+  };
+  const pick = (kind, name) => press(role(kind, name));
+  const tap = name => pick('button', name);
+  const tab = name => press(app.getByRole('tab', {name}));
   // Tabs that were visited stay in the page, hidden from assistive technology.
   const inFront = locator =>
     locator.and(page.locator(':not([aria-hidden=true] *):visible'));
 
   const answer = async name => {
-    await dialog.getByRole('button', {name, exact: true}).click();
+    await press(dialog.getByRole('button', {name, exact: true}));
     await expect(dialog).toHaveCount(0);
   };
   const openRule = async label => {
@@ -24,20 +39,30 @@ export const driveApp = page => {
   const editRule = async (label, kind, name) => {
     await openRule(label);
     const control = role(kind, new RegExp(`^${name}`));
-    await control.click();
+    await press(control);
     await expect(control).toBeChecked();
     await tap('Back');
   };
   const openSetting = async (kind, name) => {
     await tab('Settings');
-    await role(kind, new RegExp(`^${name}`)).click();
+    await pick(kind, new RegExp(`^${name}`));
   };
 
   return {
     dialog,
     entries: inFront(app.getByTestId('entry')),
     hits: inFront(app.getByTestId('hit')),
+    threads: inFront(app.getByTestId('thread')),
+    messages: inFront(app.getByTestId('message')),
+    showing: inFront(app.getByTestId('showing')),
     role,
+    press,
+    pick,
+    choose: async name => {
+      await press(dialog.getByRole('radio', {name: new RegExp(`^${name}`)}));
+      await expect(dialog).toHaveCount(0);
+    },
+    waitToBeSeen: () => page.waitForTimeout(1500),
     tap,
     tab,
     answer,
@@ -80,7 +105,7 @@ export const driveApp = page => {
     tickApps: async (...labels) => {
       for (const name of labels) {
         await dialog.getByRole('searchbox').fill(name);
-        await dialog.getByRole('checkbox', {name}).click();
+        await press(dialog.getByRole('checkbox', {name}));
       }
       await answer('Done');
     },

@@ -14,6 +14,9 @@ export const drivePhone = page => {
       const toggle = () => isFolded && handle.click();
       await toggle();
       await work(...args);
+      await expect(panel).toHaveAttribute('aria-busy', 'false', {
+        timeout: 90000,
+      });
       await page.evaluate(() => window.phone.settle());
       await toggle();
     };
@@ -40,16 +43,21 @@ export const drivePhone = page => {
       await panel.getByLabel('Message').fill(text);
       await click('Post');
     }),
+    say: inPanel(async (chat, text) => {
+      await panel.getByLabel(/^Chat/).selectOption(chat);
+      await panel.getByLabel('Says').fill(text);
+      await click('Next message');
+    }),
+    unlock: name =>
+      page
+        .getByRole('region', {name: 'Screen lock'})
+        .getByRole('button', {name})
+        .click(),
     setClock: inPanel(async local => {
       await panel.getByLabel('Date and time').fill(local);
       await click('Set clock');
     }),
-    loadSampleWeek: inPanel(async () => {
-      await click('Load a sample week');
-      await expect(panel).toHaveAttribute('aria-busy', 'false', {
-        timeout: 90000,
-      });
-    }),
+    loadSampleWeek: inPanel(() => click('Load a sample week')),
     returnToApp: () => outside.getByRole('button').click(),
   };
 };

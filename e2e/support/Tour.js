@@ -27,8 +27,24 @@ const home = async (app, phone, stop) => {
   await app.tap('Back');
   await stop('home-focus', 'Focus active');
   await app.tap('Stop Focus');
-  await app.text('Noisiest apps').evaluate(heading => heading.scrollIntoView());
-  await stop('home-week', 'Your week');
+  await app.tap('Other length');
+  await stop('dialog-focus-length');
+  await app.text('Showing now').evaluate(heading => heading.scrollIntoView());
+  await stop('showing-now', 'Showing now');
+  await app.press(app.showing.first());
+  await stop('dialog-part');
+  await app.tap(/^Your week/);
+  await stop('week', 'Noisiest apps');
+  await app.tap('Back');
+};
+
+const conversations = async (app, phone, stop) => {
+  await app.tap(/^See all/);
+  await stop('recap', 'Year 4 parents');
+  await app.press(app.threads.filter({hasText: 'Year 4 parents'}));
+  await stop('transcript', 'Unread from here');
+  await app.tap('Back');
+  await app.tap('Back');
 };
 
 const apps = async (app, phone, stop) => {
@@ -37,13 +53,26 @@ const apps = async (app, phone, stop) => {
   await app.tap('Sort apps');
   await stop('dialog-sort');
   await app.tap('Select');
-  await app.role('checkbox', /^Brolly/).click();
+  await app.pick('checkbox', /^Brolly/);
   await stop('apps-selecting', '1 selected');
   await app.tap('Set mode');
   await stop('dialog-mode');
   await app.tap('Stop selecting');
-  await app.openRule('Gaggle');
+  await app.openRule('Natter');
   await stop('app-rule', 'notifications hidden');
+  await app
+    .role('heading', 'Chats')
+    .evaluate(heading => heading.scrollIntoView());
+  await stop('app-parts', 'Categories');
+  await app.tap(/^All \d chats/);
+  await stop('chats', 'Plumber');
+  await app.tap('Back');
+  await app.tap(/^Deliver At/);
+  await app.choose('At set times');
+  await stop('deliver', 'Delivery times');
+  await app.tap(/^Delivery times/);
+  await stop('delivery-times', 'Add a time');
+  await app.tap('Back');
   await app.tap('Back');
 };
 
@@ -52,11 +81,11 @@ const schedules = async (app, phone, stop) => {
   await stop('schedules', 'After work');
   await app.tap('Delete Night');
   await stop('dialog-delete-schedule');
-  await app.tap('Add apps to Night');
-  await stop('dialog-apps');
   await app.tap(/^Night/);
   await stop('schedule-editor', 'Ends next day');
-  await app.role('checkbox', 'Sunday').click();
+  await app.tap(/^Apps/);
+  await stop('dialog-apps');
+  await app.pick('checkbox', 'Sunday');
   await app.tap('Back');
   await stop('dialog-discard');
   await app.tap('Save');
@@ -74,16 +103,19 @@ const keywords = async (app, phone, stop) => {
 const history = async (app, phone, stop) => {
   await app.tab('History');
   await stop('history', /^Today$/);
+  await app.pick('switch', 'By chat');
+  await stop('conversations', 'Plumber');
+  await app.pick('switch', 'By chat');
   await app.tap(/^Filter by app/);
   await stop('dialog-filter-app');
   await app.tap(/^Filter by reason/);
   await stop('dialog-filter-reason');
   await app.tap('Clear all');
   await stop('dialog-clear');
-  await app.type('Search History', 'gate b');
+  await app.type('Search History', '"gate b"');
   await expect(app.hits.first()).toBeVisible();
   await stop('history-search', 'Delete these');
-  await app.entries.first().click();
+  await app.press(app.entries.first());
   await stop('history-detail', 'Why it was hidden');
   await app.tap('Back');
 };
@@ -94,15 +126,19 @@ const settings = async (app, phone, stop) => {
   await app.pickSetting('7 days');
   await stop('dialog-retention');
   const rules = await app.exportRules();
+  await stop('snackbar', 'Rules exported');
   await app.tap('Dismiss message');
   await app.importRules({...rules, keywords: []});
   await stop('dialog-import');
   await app.openFromSettings('Test a notification');
   await app.tap(/Choose another app/);
-  await app.dialog.getByRole('radio', {name: 'Brolly'}).click();
+  await app.choose('Brolly');
   await app.type('Text or sender', 'Umbrella sale');
   await stop('tester', 'It would be hidden');
   await app.tap('Back');
+  await app.flipSetting('Lock History');
+  await app.tab('History');
+  await stop('locked', 'History is locked');
   await phone.flip('Access granted', false);
   await app.openFromSettings('Diagnostics');
   await stop('diagnostics', 'Battery restrictions');

@@ -1,14 +1,20 @@
 import React from 'react';
 import {View} from 'react-native';
 import Chip from '../../components/Chip';
-import SearchBox from '../../components/SearchBox';
 import shared from '../../Styles';
 import {REASONS} from '../../wording/Rules';
 
 export const ALL_APPS = 'All apps';
 export const ALL_REASONS = 'All reasons';
 
-const EntryFilters = ({search, app, reason, onChange, onOpen}) => {
+const EntryFilters = ({
+  app,
+  reason,
+  isByChat,
+  isScoped,
+  onToggleView,
+  onOpen,
+}) => {
   const chip = (kind, chosen, all) => (
     <Chip
       opensList
@@ -19,16 +25,19 @@ const EntryFilters = ({search, app, reason, onChange, onOpen}) => {
     />
   );
   return (
-    <View style={shared.listHeader}>
-      <SearchBox
-        label="Search History"
-        value={search}
-        onChange={text => onChange({search: text})}
-      />
-      <View style={shared.chips}>
-        {chip('app', app, ALL_APPS)}
-        {chip('reason', REASONS[reason], ALL_REASONS)}
-      </View>
+    <View style={shared.chips}>
+      {!isScoped && (
+        <Chip
+          role="switch"
+          label="By chat"
+          icon={isByChat ? 'check' : undefined}
+          aria-checked={isByChat}
+          isSelected={isByChat}
+          onPress={onToggleView}
+        />
+      )}
+      {!isScoped && chip('app', app, ALL_APPS)}
+      {chip('reason', REASONS[reason], ALL_REASONS)}
     </View>
   );
 };

@@ -6,8 +6,11 @@ import LinkRow from '../../components/LinkRow';
 import Row from '../../components/Row';
 import {ACTION, MAX_KEYWORD_LENGTH} from '../../Constants';
 import useAction from '../../hooks/useAction';
-import {setAppRules} from '../../store/edits/RuleEdits';
+import {partsOf} from '../../rules/Parts';
+import {setAppRules} from '../../store/edits/AppEdits';
 import {selectRuleOf} from '../../store/phone/Apps';
+import {PART_KINDS} from '../../wording/Parts';
+import PartRow from '../parts/PartRow';
 
 const suggestWord = ({messages, title, text}) =>
   Array.from(messages[messages.length - 1]?.sender || title || text || '')
@@ -37,6 +40,15 @@ const EntryFixes = ({entry}) => {
 
   return (
     <Group title="Should it have shown?">
+      {partsOf(entry).map(part => (
+        <PartRow
+          key={part.kind}
+          part={part}
+          icon={PART_KINDS[part.kind].icon}
+          title={`Rule for this ${PART_KINDS[part.kind].noun}`}
+          detail={part.label}
+        />
+      ))}
       {isPriority ? (
         <Row
           icon="star"

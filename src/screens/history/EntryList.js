@@ -1,17 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
-import React, {useCallback, useRef} from 'react';
+import React, {useCallback, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import List from '../../components/List';
 import Pending from '../../components/Pending';
 import useDeleteEntry from '../../hooks/useDeleteEntry';
 import useFormats from '../../hooks/useFormats';
+import useMarkingSeen from '../../hooks/useMarkingSeen';
+import {searchMatcher} from '../../rules/Highlights';
 import EntryRow from './EntryRow';
 
 const NEAR_TOP = 24;
+const itself = entry => entry;
 
 /** Draws a `useHistory` list, grouped by day. */
-const EntryList = ({history, seenAt, header, empty}) => {
+const EntryList = ({history, filter, marksSeen, header, empty}) => {
   const {entries, search} = history;
   const navigation = useNavigation();
   const formats = useFormats();
@@ -22,6 +25,13 @@ const EntryList = ({history, seenAt, header, empty}) => {
     [navigation, search],
   );
 
+  const matcher = useMemo(() => searchMatcher(search), [search]);
+  const marking = useMarkingSeen(itself);
+
+  useEffect(() => {
+    list.current.scrollToOffset({offset: 0, animated: false});
+  }, [filter]);
+
   const showNewer = () => {
     list.current.scrollToOffset({offset: 0, animated: false});
     history.release();
@@ -30,16 +40,15 @@ const EntryList = ({history, seenAt, header, empty}) => {
     nativeEvent.contentOffset.y > NEAR_TOP ? history.hold() : history.release();
 
   const renderEntry = ({item, index}) => {
-    const day = formats.dayOf(item.hiddenAt);
+    const day = formats.dayOf(item.listedAt);
     const isFirstOfDay =
-      index === 0 || day !== formats.dayOf(entries[index - 1].hiddenAt);
+      index === 0 || day !== formats.dayOf(entries[index - 1].listedAt);
     return (
       <EntryRow
         entry={item}
         heading={isFirstOfDay && formats.day(day)}
-        time={formats.time(item.hiddenAt)}
-        search={search}
-        isNew={item.hiddenAt > seenAt}
+        time={formats.time(item.listedAt)}
+        matcher={matcher}
         onOpen={open}
         onDelete={remove}
       />
@@ -66,6 +75,7 @@ const EntryList = ({history, seenAt, header, empty}) => {
         ListHeaderComponent={header}
         ListEmptyComponent={entries ? empty : pending}
         ListFooterComponent={history.hasMore ? pending : null}
+        {...(marksSeen && marking)}
       />
       {history.hasNewer && (
         <Button

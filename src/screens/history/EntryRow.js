@@ -3,14 +3,17 @@ import {StyleSheet} from 'react-native';
 import Badge from '../../components/Badge';
 import Heading from '../../components/Heading';
 import LongPressable from '../../components/LongPressable';
+import {REASON} from '../../Constants';
 import {formatNumber} from '../../wording/Counts';
+import {WORK_BADGE} from '../../wording/Parts';
 import {REASONS} from '../../wording/Rules';
 import NotificationSummary from '../common/NotificationSummary';
 
 /** An entry in the list, under a `heading` if it is the first of its day. */
-const EntryRow = ({entry, heading, time, search, isNew, onOpen, onDelete}) => {
+const EntryRow = ({entry, heading, time, matcher, onOpen, onDelete}) => {
   const remove = useCallback(() => onDelete(entry), [onDelete, entry]);
-  const query = {text: search};
+  const reason = REASONS[entry.reason];
+  const isWord = entry.reason === REASON.KEYWORD;
   return (
     <>
       {heading && <Heading style={styles.heading}>{heading}</Heading>}
@@ -21,15 +24,19 @@ const EntryRow = ({entry, heading, time, search, isNew, onOpen, onDelete}) => {
         onLongPress={remove}>
         <NotificationSummary
           item={entry}
-          query={query}
-          appQuery={query}
+          matcher={matcher}
+          appMatcher={matcher}
+          isUnread={entry.isUnread}
           time={time}>
-          {isNew && <Badge label="New" tone="primary" />}
+          {entry.profile && <Badge {...WORK_BADGE} />}
           {entry.repeatCount > 1 && (
             <Badge label={`×${formatNumber(entry.repeatCount)}`} tone="plain" />
           )}
           {entry.isNotRemoved && <Badge label="Not removed" tone="error" />}
-          <Badge {...REASONS[entry.reason]} />
+          <Badge
+            {...reason}
+            label={isWord ? `“${entry.reasonDetail}”` : reason.label}
+          />
         </NotificationSummary>
       </LongPressable>
     </>

@@ -13,7 +13,7 @@ const REASON_OPTIONS = [
   ...optionsOf(REASONS),
 ];
 
-const FilterDialog = ({kind, app, reason, onChange, onClose}) => {
+const FilterDialog = ({kind, app, reason, reasons, onChange, onClose}) => {
   const {data: totals = []} = useQuery(kind === 'app' ? TOTALS : null);
   const chooseApp = packageName => {
     onClose();
@@ -34,7 +34,9 @@ const FilterDialog = ({kind, app, reason, onChange, onClose}) => {
   ) : (
     <ChoiceDialog
       title="Filter by reason"
-      options={REASON_OPTIONS}
+      options={REASON_OPTIONS.filter(
+        ({value}) => !value || !reasons || reasons.includes(value),
+      )}
       value={reason}
       onChoose={value => onChange({reason: value})}
       onClose={onClose}

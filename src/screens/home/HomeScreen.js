@@ -1,18 +1,23 @@
 import React, {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
+import Group from '../../components/Group';
+import LinkRow from '../../components/LinkRow';
 import Mark from '../../components/Mark';
 import Page from '../../components/Page';
+import HistoryProgress from '../common/HistoryProgress';
 import ListenerWarning from '../common/ListenerWarning';
+import RulesWarning from '../common/RulesWarning';
+import SavingWarning from '../common/SavingWarning';
 import Screen from '../common/Screen';
-import StorageWarning from '../common/StorageWarning';
 import FirstSteps from './FirstSteps';
 import FocusButtons from './FocusButtons';
 import PauseButton from './PauseButton';
 import Recap from './Recap';
+import ShowingNow from './ShowingNow';
 import StateCard from './StateCard';
-import Week from './Week';
+import Troubles from './Troubles';
 
-const HomeScreen = ({route}) => {
+const HomeScreen = ({navigation, route}) => {
   const page = useRef(null);
   const recapOpenedAt = route.params?.recapOpenedAt;
 
@@ -26,13 +31,27 @@ const HomeScreen = ({route}) => {
       leading={<Mark size={28} style={styles.mark} />}
       actions={<PauseButton />}>
       <Page ref={page}>
-        <StorageWarning />
+        <RulesWarning />
         <ListenerWarning />
+        <SavingWarning />
+        <Troubles />
+        <HistoryProgress />
         <StateCard />
         <FocusButtons />
-        <Recap />
+        <Recap
+          isAskedFor={Boolean(recapOpenedAt)}
+          onDismiss={() => navigation.setParams({recapOpenedAt: null})}
+        />
+        <ShowingNow />
         <FirstSteps />
-        <Week />
+        <Group>
+          <LinkRow
+            icon="bar-chart"
+            title="Your week"
+            detail="What was hidden, and the noisiest apps"
+            onPress={() => navigation.navigate('Week')}
+          />
+        </Group>
       </Page>
     </Screen>
   );

@@ -8,57 +8,59 @@ import LinkRow from '../../components/LinkRow';
 import Medallion from '../../components/Medallion';
 import Row from '../../components/Row';
 import useAction from '../../hooks/useAction';
-import useQuery from '../../hooks/useQuery';
-import useQuietHours from '../../hooks/useQuietHours';
-import useSession from '../../hooks/useSession';
-import {
-  dismissRecap,
-  loadRecap,
-  selectRecapFrom,
-} from '../../store/history/Unseen';
-import {selectFocus} from '../../store/Selectors';
-import {plural} from '../../wording/Counts';
-import AppCounts from './AppCounts';
+import useRecap from '../../hooks/useRecap';
+import {markAllRead} from '../../store/history/Unread';
+import {selectIsLocked, unlockHistory} from '../../store/phone/Lock';
+import {formatNumber} from '../../wording/Counts';
+import {describeRecap, RECAP_TITLE} from '../../wording/Status';
+import ThreadRow from '../conversations/ThreadRow';
 
-const RECAP = loadRecap();
-const TITLE = 'While you were away';
-const SHOWN_APPS = 5;
+const SHOWN_ROWS = 6;
 
-const Recap = () => {
+/** It is there while something is unread, or if it `isAskedFor`. */
+const Recap = ({isAskedFor, onDismiss}) => {
   const act = useAction();
   const navigation = useNavigation();
-  const bounds = [
-    useSelector(selectRecapFrom),
-    useSession(selectFocus)?.startedAt,
-    useQuietHours()?.startedAt,
-  ];
-  const {data: recap} = useQuery(RECAP, JSON.stringify(bounds));
-  if (!recap?.apps.length) {
+  const isLocked = useSelector(selectIsLocked);
+  const {data: recap} = useRecap(isLocked ? 0 : SHOWN_ROWS);
+  if (!recap || (recap.count === 0 && !isAskedFor)) {
     return null;
   }
-  const {spans, apps} = recap;
-  const total = apps.reduce((sum, app) => sum + app.count, 0);
-  const showEntries = app =>
-    navigation.navigate('Entries', {title: TITLE, spans, app});
+  const {filter, count, threadCount, rows} = recap;
+  const dismiss = async () => (await act(markAllRead(filter))) && onDismiss();
   return (
     <Group>
       <Row
         leading={<Medallion icon="inbox" tone="teal" />}
-        title={TITLE}
-        detail={`${plural(total, 'notification')} from ${plural(apps.length, 'app')}`}
+        title={RECAP_TITLE}
+        detail={describeRecap(recap)}
         trailing={
-          <IconButton
-            icon="close"
-            label="Dismiss recap"
-            onPress={() => act(dismissRecap(spans))}
-          />
+          (!isLocked || count === 0) && (
+            <IconButton
+              icon={count > 0 ? 'done-all' : 'close'}
+              label={count > 0 ? 'Mark all read' : 'Dismiss recap'}
+              onPress={dismiss}
+            />
+          )
         }
         style={styles.header}
       />
-      <AppCounts totals={apps.slice(0, SHOWN_APPS)} onPress={showEntries} />
-      {apps.length > 1 && (
-        <LinkRow title="See them all" onPress={showEntries} />
-      )}
+      {rows.map(row => (
+        <ThreadRow key={row.entry.thread} {...row} />
+      ))}
+      {rows.length < threadCount &&
+        (isLocked ? (
+          <Row
+            icon="lock-outline"
+            title="Unlock to read"
+            onPress={() => act(unlockHistory())}
+          />
+        ) : (
+          <LinkRow
+            title={`See all ${formatNumber(threadCount)}`}
+            onPress={() => navigation.navigate('Recap')}
+          />
+        ))}
     </Group>
   );
 };

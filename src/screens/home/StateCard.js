@@ -6,11 +6,9 @@ import {DAY, LISTENER} from '../../Constants';
 import useAction from '../../hooks/useAction';
 import useClock from '../../hooks/useClock';
 import useFormats from '../../hooks/useFormats';
-import useQuietHours from '../../hooks/useQuietHours';
+import useQuietSpells from '../../hooks/useQuietSpells';
 import useSession from '../../hooks/useSession';
-import {isSilencedBy} from '../../rules/AppRules';
 import {resumeFiltering, stopFocus} from '../../store/edits/Sessions';
-import {selectListedRules} from '../../store/phone/Apps';
 import {
   selectFocus,
   selectIsReady,
@@ -19,9 +17,9 @@ import {
   selectSettings,
 } from '../../store/Selectors';
 import {TONES} from '../../Styles';
-import {listLabels} from '../../wording/Counts';
-import {describeFocus} from '../../wording/Status';
+import {describeFocus, describeQuiet} from '../../wording/Status';
 import FocusHeadline from './FocusHeadline';
+import HeldLine from './HeldLine';
 import StateFooter from './StateFooter';
 
 const NORMAL = {
@@ -45,13 +43,14 @@ const StateCard = () => {
   const listener = useSelector(selectListener);
   const isReady = useSelector(selectIsReady);
   const settings = useSelector(selectSettings);
-  const rules = useSelector(selectListedRules);
   const focus = useSession(selectFocus);
   const pause = useSession(selectPause);
-  const quiet = useQuietHours();
+  const quiet = useQuietSpells();
 
   const until = instant =>
-    `until ${instant - clock.now() < DAY ? formats.time(instant) : formats.moment(instant)}`;
+    instant === null
+      ? 'all week'
+      : `until ${instant - clock.now() < DAY ? formats.time(instant) : formats.moment(instant)}`;
 
   const describe = () => {
     if (listener !== LISTENER.WORKING || !isReady) {
@@ -79,19 +78,8 @@ const StateCard = () => {
         text: describeFocus(settings),
       };
     }
-    if (quiet) {
-      const silenced = rules.filter(rule =>
-        quiet.schedules.some(schedule => isSilencedBy(rule, schedule)),
-      );
-      return {
-        tone: 'blue',
-        icon: 'bedtime',
-        headline: `Quiet Hours active ${quiet.endsAt ? until(quiet.endsAt) : 'all week'}`,
-        text:
-          silenced.length > 0
-            ? `Silencing ${listLabels(silenced)}.`
-            : 'No app is silenced yet. Add some under Schedules.',
-      };
+    if (quiet.length > 0) {
+      return {tone: 'blue', icon: 'bedtime', ...describeQuiet(quiet, until)};
     }
     return NORMAL;
   };
@@ -118,6 +106,7 @@ const StateCard = () => {
   const state = describe();
   return (
     <StatePanel {...state} actions={actions}>
+      <HeldLine color={TONES[state.tone].ink} />
       <StateFooter color={TONES[state.tone].ink} />
     </StatePanel>
   );

@@ -5,9 +5,10 @@ import {useSelector} from 'react-redux';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Label from '../../components/Label';
+import useClock from '../../hooks/useClock';
 import useFormats from '../../hooks/useFormats';
 import useQuery from '../../hooks/useQuery';
-import {countToday} from '../../store/history/Queries';
+import {countToday} from '../../store/history/Days';
 import {selectListener} from '../../store/Selectors';
 import shared from '../../Styles';
 import {formatNumber} from '../../wording/Counts';
@@ -17,6 +18,7 @@ const TODAY = countToday();
 
 const StateFooter = ({color}) => {
   const navigation = useNavigation();
+  const {now} = useClock();
   const access = ACCESS[useSelector(selectListener)];
   // The formats are renewed whenever "today" may have moved.
   const {data: today} = useQuery(TODAY, useFormats());
@@ -31,9 +33,13 @@ const StateFooter = ({color}) => {
       <Button
         icon="history"
         color={color}
-        label={today ? `${formatNumber(today.count)} hidden today` : 'History'}
+        label={
+          today === undefined
+            ? 'History'
+            : `${formatNumber(today)} hidden today`
+        }
         accessibilityHint="Opens History"
-        onPress={() => navigation.navigate('History')}
+        onPress={() => navigation.navigate('History', {openedAt: now()})}
       />
     </View>
   );

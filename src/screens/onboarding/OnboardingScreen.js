@@ -60,7 +60,14 @@ const OnboardingScreen = () => {
             else.
           </Label>
         </View>
-        {hasTried ? (
+        {hasData && (
+          <Banner
+            icon="notifications-off"
+            title="Filtering has stopped"
+            text="Notification access is off, so everything shows. Your rules and History are safe."
+          />
+        )}
+        {hasTried && (
           <Banner
             tone="blue"
             icon="info-outline"
@@ -70,7 +77,8 @@ const OnboardingScreen = () => {
               {label: 'Open App info', onPress: () => act(openAppInfo())},
             ]}
           />
-        ) : (
+        )}
+        {!hasTried && !hasData && (
           <Group>
             {PROMISES.map(({icon, ...words}) => (
               <Row key={icon} leading={<Medallion icon={icon} />} {...words} />

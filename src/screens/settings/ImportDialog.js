@@ -3,13 +3,14 @@ import {View} from 'react-native';
 import Label from '../../components/Label';
 import MessageDialog from '../../components/MessageDialog';
 import useAction from '../../hooks/useAction';
+import useFormats from '../../hooks/useFormats';
 import {importRules} from '../../store/edits/Transfer';
 import {countOfEntries} from '../../wording/Counts';
 import {describeChanges} from '../../wording/Import';
 
 const ImportDialog = ({rules, changes, expiring, onClose}) => {
   const act = useAction();
-  const sections = describeChanges(changes);
+  const sections = describeChanges(changes, useFormats());
   if (sections.length === 0) {
     return (
       <MessageDialog

@@ -13,9 +13,10 @@ const OPTIONS = optionsOf(RETENTIONS);
 const RetentionRow = ({value}) => {
   const act = useAction();
   const [shorter, setShorter] = useState(null);
-  const apply = (retention, count) =>
+  const apply = retention =>
     act(changeSettings({retention}), {
-      toNotice: () => count > 0 && {text: `${countOfEntries(count)} deleted`},
+      toNotice: count =>
+        count > 0 && {text: `${countOfEntries(count)} deleted`},
     });
   const ask = retention =>
     act(async dispatch =>
@@ -41,7 +42,7 @@ const RetentionRow = ({value}) => {
               : 'No entry is that old yet. Each will be deleted once it is.'
           }
           confirmLabel={shorter.count > 0 ? 'Delete and change' : 'Change'}
-          onConfirm={() => apply(shorter.retention, shorter.count)}
+          onConfirm={() => apply(shorter.retention)}
           onClose={() => setShorter(null)}
         />
       )}

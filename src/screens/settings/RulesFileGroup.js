@@ -1,15 +1,13 @@
 import React, {useState} from 'react';
-import {useDispatch} from 'react-redux';
 import Group from '../../components/Group';
 import MessageDialog from '../../components/MessageDialog';
 import Row from '../../components/Row';
-import useAction, {describeError} from '../../hooks/useAction';
+import useAction from '../../hooks/useAction';
 import {exportRules, previewImport} from '../../store/edits/Transfer';
 import ImportDialog from './ImportDialog';
 
 const RulesFileGroup = () => {
   const act = useAction();
-  const dispatch = useDispatch();
   const [preview, setPreview] = useState(null);
   const [refusal, setRefusal] = useState(null);
 
@@ -18,10 +16,9 @@ const RulesFileGroup = () => {
       toNotice: isSaved => isSaved && {text: 'Rules exported'},
     });
   const pick = () =>
-    dispatch(previewImport()).then(setPreview, error =>
-      setRefusal(describeError(error)),
-    );
-
+    act(async dispatch => setPreview(await dispatch(previewImport())), {
+      onFailure: setRefusal,
+    });
   return (
     <>
       <Group

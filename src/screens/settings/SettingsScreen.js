@@ -11,25 +11,39 @@ import useAction from '../../hooks/useAction';
 import {changeSettings} from '../../store/edits/Settings';
 import {selectSettings} from '../../store/Selectors';
 import {optionsOf, SETTING_LABELS, THEMES} from '../../wording/Rules';
+import HistoryProgress from '../common/HistoryProgress';
 import Screen from '../common/Screen';
 import AccessRow from './AccessRow';
+import LockRow from './LockRow';
 import RetentionRow from './RetentionRow';
 import RulesFileGroup from './RulesFileGroup';
 
 const THEME_OPTIONS = optionsOf(THEMES);
 const SWITCHES = {
   allowCallsAndAlarms: 'They pass Focus, Quiet Hours and keywords',
+  allowReminders: 'Such as for medicine, where a swipe can skip a dose',
   filterOngoing: 'Also hides ones you cannot swipe away, such as players',
   muteDuringFocus: 'Priority apps then show without sound. Calls still ring',
+  cutSounds: 'Mutes every app for a moment as each one is hidden',
 };
 
 const SettingsScreen = ({navigation}) => {
   const act = useAction();
   const settings = useSelector(selectSettings);
   const setter = name => value => act(changeSettings({[name]: value}));
+  const renderSwitch = name => (
+    <SwitchRow
+      key={name}
+      title={SETTING_LABELS[name]}
+      detail={SWITCHES[name]}
+      isOn={settings[name]}
+      onChange={setter(name)}
+    />
+  );
   return (
     <Screen title="Settings">
       <Page>
+        <HistoryProgress />
         <Group>
           <ChipsRow
             label={SETTING_LABELS.theme}
@@ -38,6 +52,7 @@ const SettingsScreen = ({navigation}) => {
             onChange={setter('theme')}
           />
           <RetentionRow value={settings.retention} />
+          <LockRow />
         </Group>
         <Group title="Filtering">
           <LinkRow
@@ -52,15 +67,12 @@ const SettingsScreen = ({navigation}) => {
             detail="See what your rules would do, and why"
             onPress={() => navigation.navigate('Tester')}
           />
-          {Object.entries(SWITCHES).map(([name, detail]) => (
-            <SwitchRow
-              key={name}
-              title={SETTING_LABELS[name]}
-              detail={detail}
-              isOn={settings[name]}
-              onChange={setter(name)}
-            />
-          ))}
+          {['allowCallsAndAlarms', 'allowReminders', 'filterOngoing'].map(
+            renderSwitch,
+          )}
+        </Group>
+        <Group title="Sounds">
+          {['muteDuringFocus', 'cutSounds'].map(renderSwitch)}
         </Group>
         <RulesFileGroup />
         <Group title="Android">

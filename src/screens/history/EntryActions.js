@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import ActionBar from '../../components/ActionBar';
+import Button from '../../components/Button';
+import useAction from '../../hooks/useAction';
+import useDeleteEntry from '../../hooks/useDeleteEntry';
+import {copyText, openEntry} from '../../store/phone/Phone';
+import shared from '../../Styles';
+import {toPlainText} from '../../wording/Entries';
+
+const EntryActions = ({entry}) => {
+  const act = useAction();
+  const navigation = useNavigation();
+  const deleteEntry = useDeleteEntry();
+  const copy = () =>
+    act(copyText(toPlainText(entry)), {
+      toNotice: () => ({text: 'Text copied'}),
+    });
+  const remove = async () =>
+    (await deleteEntry(entry)) && navigation.isFocused() && navigation.goBack();
+  return (
+    <ActionBar>
+      <Button
+        tone="primary"
+        icon="open-in-new"
+        label="Open"
+        onPress={() => act(openEntry(entry))}
+        style={shared.grow}
+      />
+      <Button
+        tone="soft"
+        icon="content-copy"
+        label="Copy"
+        onPress={copy}
+        style={shared.grow}
+      />
+      <Button
+        color="error"
+        icon="delete-outline"
+        label="Delete"
+        onPress={remove}
+        style={shared.grow}
+      />
+    </ActionBar>
+  );
+};
+
+export default React.memo(EntryActions);
