@@ -20,7 +20,7 @@ test('two taps quiet one chat from what is showing, and family gets through', as
   await expect(app.text('Hide by keyword')).toBeVisible();
 
   await app.openRule('Natter');
-  await app.tap(/^Sound settings/);
+  await app.tap(/^Sound settings in/);
   await expect(phone.outside).toContainText('chat-year-4-parents');
   await phone.returnToApp();
   await app.tap('Test a notification');
@@ -50,6 +50,7 @@ test('a work entry has a badge, a rule of its own, and opens no other copy', asy
   await phone.press('Invoice');
   await app.pick('switch', 'Weekdays');
   await expect(app.text('Silences')).toHaveCount(0);
+  await phone.press('Kill the app');
   await app.tab('History');
   await expect(app.entries).toHaveText([/Work.*Quiet Hours.*Expenses/]);
   await app.press(app.entries);

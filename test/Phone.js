@@ -123,13 +123,16 @@ export const createPhone = ({
     }
   };
 
-  // Time passing looks like a clock set forward, so only a step back is announced.
+  // Time passing looks like a clock set forward, so only a step back is announced,
+  // and the step that follows it.
+  let wasSetBack = false;
   const changeClock = fields => {
     const before = clock.now();
     Object.assign(state, fields);
-    if (clock.now() < before) {
+    if (wasSetBack || clock.now() < before) {
       signal(SIGNAL.CLOCK_SET);
     }
+    wasSetBack = clock.now() < before;
     tick();
     process.emit('clock');
   };

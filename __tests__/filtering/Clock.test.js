@@ -114,3 +114,41 @@ test('so does a pause', async () => {
   ]);
   expect(phone.shade()).toEqual([]);
 });
+
+test('a clock set back in mid-Focus adds nothing to it', async () => {
+  const phone = await story([
+    {focus: 60},
+    after(50 * MINUTE),
+    OPEN,
+    after(MINUTE),
+  ]);
+  expect(phone.saved().focus.endsAt).toBe(START + 11 * MINUTE);
+});
+
+test('a dip after ten idle days does not age fresh entries', async () => {
+  const phone = await story([
+    BLOCK_CHAT,
+    {settings: {retention: 'd7'}},
+    after(10 * DAY),
+    post('a', 'One'),
+    after(-YEARS),
+    {phone: 'reboot'},
+    post('b', 'Two'),
+    after(10 * DAY + HOUR),
+    OPEN,
+  ]);
+  expect(await phone.texts()).toEqual(['Two', 'One']);
+});
+
+test('a first reading that was wrong erases nothing', async () => {
+  const phone = await story([
+    BLOCK_CHAT,
+    post('a', 'Kept'),
+    after(YEARS),
+    {phone: 'loseValues'},
+    after(HOUR),
+    {settings: {retention: 'd30'}},
+    KILL,
+  ]);
+  expect(await phone.texts()).toEqual(['Kept']);
+});

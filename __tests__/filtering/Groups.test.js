@@ -3,6 +3,7 @@ import {HOUR} from '../../src/Constants';
 import {
   after,
   BLOCK_CHAT,
+  chatWith,
   KILL,
   NIGHT,
   post,
@@ -225,6 +226,33 @@ describe('a summary’s lines', () => {
       ]);
     },
   );
+
+  test('one is not taken for a child that merely has its words', async () => {
+    const lines = ['Bank Payment received'];
+    const phone = await story([
+      BLOCK_CHAT,
+      child('a', 'Payment not received', {title: 'Bank'}),
+      summary('2 new', {lines}),
+    ]);
+    expect((await phone.entries())[0].lines).toEqual(lines);
+  });
+
+  test('a new line or message is saved though its group once had a chat', async () => {
+    const messages = [{sender: 'Ida', text: 'In hospital', sentAt: START}];
+    const phone = await story([
+      BLOCK_CHAT,
+      chatWith({groupKey: 'g'})('Hi'),
+      after(HOUR),
+      summary(null, {lines: ['Sam: Hi', 'Rent is due']}),
+      after(2 * HOUR),
+      summary(null, {messages}),
+    ]);
+    expect(await phone.entries()).toMatchObject([
+      {messages},
+      {lines: ['Rent is due']},
+      {text: 'Hi'},
+    ]);
+  });
 
   test('that of a child which was let through is not stored', async () => {
     const phone = await story([

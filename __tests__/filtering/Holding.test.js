@@ -136,6 +136,34 @@ describe('Deliver', () => {
     },
   );
 
+  test('a return that came and went unheard ends its hold', async () => {
+    const phone = await story([
+      deliver('times'),
+      HELLO,
+      {phone: 'disconnect'},
+      after(2 * HOUR),
+      {dismiss: 'a'},
+      {phone: 'reconnect'},
+      HELLO,
+    ]);
+    expect([phone.shade(), await phone.texts()]).toEqual([
+      [],
+      ['Hello', 'Hello'],
+    ]);
+  });
+
+  test('keeps its time on a full disk', async () => {
+    const phone = await story([
+      deliver('times'),
+      {phone: 'fillDisk'},
+      after(40 * MINUTE),
+      HELLO,
+      after(56 * MINUTE),
+      after(HOUR),
+    ]);
+    expect(phone.shade()).toEqual(['a']);
+  });
+
   test('a quick update is no return', async () => {
     const phone = await story([
       deliver('times'),

@@ -1,4 +1,7 @@
 import {DAY, HOUR, MINUTE, REMOVAL, SIGNAL} from '../../src/Constants';
+import {exportRules} from '../../src/store/edits/Transfer';
+import {selectIsLocked, unlockHistory} from '../../src/store/phone/Lock';
+import {appLeft} from '../../src/store/StatusSlice';
 import {createEvent} from '../../test/PhoneState';
 import {
   after,
@@ -214,4 +217,40 @@ test('lost settings keep History until a retention is chosen, and Home is told',
     [],
     [],
   ]);
+});
+
+describe('with History locked', () => {
+  const LOCKED = [
+    BLOCK_CHAT,
+    post('a', 'Kept'),
+    {settings: {lockHistory: true}},
+  ];
+
+  test('nothing is deleted or unguarded without an unlock', async () => {
+    const phone = await story();
+    await phone.run(exportRules());
+    await phone.play(...LOCKED, after(8 * DAY));
+    phone.state.lock.isOwnerThere = false;
+    for (const step of [
+      {clear: true},
+      {delete: 'Kept'},
+      {settings: {retention: 'd7'}},
+      {settings: {lockHistory: false}},
+      {import: phone.state.file.text},
+    ]) {
+      await expect(phone.play(step)).rejects.toThrow('History is locked');
+    }
+    expect([await phone.texts(), phone.saved().settings.lockHistory]).toEqual([
+      ['Kept'],
+      true,
+    ]);
+  });
+
+  test('an unlock that lands after leaving does not open the next visit', async () => {
+    const phone = await story(LOCKED);
+    await phone.run(appLeft());
+    await phone.run(unlockHistory());
+    await phone.play(after(MINUTE), OPEN);
+    expect(selectIsLocked(phone.getStore().getState())).toBe(true);
+  });
 });

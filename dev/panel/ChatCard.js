@@ -2,7 +2,7 @@ import React, {useState} from 'react';
 import {createBusyPhone} from '../samples/BusyPhone';
 import {Buttons, Card, Labelled} from './Controls';
 
-const busy = createBusyPhone({seed: 'panel'});
+const busy = createBusyPhone({seed: 'panel', startsWith: 0});
 
 const ChatCard = ({play}) => {
   const [index, setIndex] = useState(0);
@@ -23,8 +23,7 @@ const ChatCard = ({play}) => {
     '40 messages': send(now => busy.say(chat, now), 40),
     Reply: send(now => busy.reply(chat, now, text || undefined)),
     'Post again unchanged': send(now => busy.repost(chat, now)),
-    'Swipe away': phone =>
-      phone.dismiss(busy.repost(chat, phone.clock.now())[0].key),
+    'Swipe away': phone => phone.dismiss(busy.repost(chat)[0]?.key),
     '100 from all apps': send(busy.next, 100),
   };
 

@@ -29,11 +29,13 @@ const channel = channelName => ({channelId: slug(channelName), channelName});
  * The notifications of a busy phone, the same for the same seed. Six in ten are
  * chats that carry their last 7 to 25 messages, and grouped ones are followed by
  * a summary. Each function takes the time, and gives the posts' fields.
+ * A chat `startsWith` that many earlier messages, and
  * `rewrite` can put another text in place of each sample one.
  */
 export const createBusyPhone = ({
   seed,
   chatCount = CHATS.length,
+  startsWith = FEWEST_CARRIED,
   rewrite = text => text,
 }) => {
   const random = seedrandom(String(seed));
@@ -108,12 +110,14 @@ export const createBusyPhone = ({
   };
 
   const inChat = change => (chat, now, text) => {
-    for (let i = FEWEST_CARRIED - chat.messages.length; i > 0; i -= 1) {
+    for (let i = startsWith - chat.messages.length; i > 0; i -= 1) {
       receive(chat, now - i * MINUTE);
     }
     const message = change(chat, now, text);
     const line = message && !message.isOwn && messageLine(message);
-    return withSummary(chat, postOf(chat), line);
+    return chat.messages.length > 0
+      ? withSummary(chat, postOf(chat), line)
+      : [];
   };
 
   const say = inChat(receive);

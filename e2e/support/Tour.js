@@ -59,13 +59,13 @@ const apps = async (app, phone, stop) => {
   await stop('dialog-mode');
   await app.tap('Stop selecting');
   await app.openRule('Natter');
-  await stop('app-rule', 'notifications hidden');
+  await stop('app-rule', /\d notifications hidden/);
   await app
     .role('heading', 'Chats')
     .evaluate(heading => heading.scrollIntoView());
   await stop('app-parts', 'Categories');
   await app.tap(/^All \d chats/);
-  await stop('chats', 'Plumber');
+  await stop('chats', 'Family');
   await app.tap('Back');
   await app.tap(/^Deliver At/);
   await app.choose('At set times');
@@ -104,7 +104,7 @@ const history = async (app, phone, stop) => {
   await app.tab('History');
   await stop('history', /^Today$/);
   await app.pick('switch', 'By chat');
-  await stop('conversations', 'Plumber');
+  await stop('conversations', 'Year 4 parents');
   await app.pick('switch', 'By chat');
   await app.tap(/^Filter by app/);
   await stop('dialog-filter-app');
@@ -162,6 +162,7 @@ export const tour = async (app, phone, look) => {
   for (const leg of [
     freshInstall,
     home,
+    conversations,
     apps,
     schedules,
     keywords,

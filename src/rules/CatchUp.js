@@ -39,9 +39,15 @@ export const verdictOnArrival = (piece, past) => {
 const cameAt = ({postedAt, messages}) =>
   Math.min(postedAt, messages[0]?.sentAt ?? postedAt);
 
-/** Whether the post, and each message not yet saved, would have been hidden as it came. */
-export const wasMissed = (news, past) =>
-  news.pieces.every(piece => verdictOnArrival(piece, past)?.isHidden) &&
-  news
-    .unsavedPieces()
-    .every(piece => verdictAt(piece, cameAt(piece), past)?.isHidden);
+/**
+ * Whether a post found in the shade should not be there: it was hidden but not
+ * removed, or it and each message not yet saved would have been hidden as it came.
+ */
+export const wasMissed = ({event, ledger, news: {pieces, unsaved}}, past) => {
+  const wasHidden = !unsaved && event.postedAt <= ledger.storedAt;
+  const cameUnderRule = piece =>
+    verdictOnArrival(piece, past)?.isHidden &&
+    (!unsaved?.messages.includes(piece.messages[0]) ||
+      verdictAt(piece, cameAt(piece), past)?.isHidden);
+  return wasHidden || pieces.every(cameUnderRule);
+};

@@ -9,7 +9,7 @@ import {isSameMark, markOf} from './Hashes';
  * @typedef {object} Ledger
  * @property {LedgerItem[]} items Oldest first.
  * @property {?number} postMark The whole of a chat's last post, if it gave no times.
- * @property {boolean} isOfChats It is a summary's, and that stands for chats.
+ * @property {boolean} [hasGaps] It was stored without some untimed messages.
  * @property {number} storedAt
  *
  * @typedef {object} LedgerItem
@@ -22,7 +22,7 @@ import {isSameMark, markOf} from './Hashes';
 export const EMPTY_LEDGER = {
   items: [],
   postMark: null,
-  isOfChats: false,
+
   storedAt: 0,
 };
 
@@ -37,8 +37,8 @@ export const ledgerIdOf = event => {
   return event.lines.length > 0 ? `${threadOf(event)}\n${event.key}` : null;
 };
 
-export const ledgerOfLines = lines => ({
-  ...EMPTY_LEDGER,
+export const withLines = (ledger, lines) => ({
+  ...ledger,
   items: lines.slice(0, MAX_LIST_ITEMS).map(line => ({
     mark: markOf(line),
     isTimed: false,
@@ -47,8 +47,11 @@ export const ledgerOfLines = lines => ({
   })),
 });
 
-export const linesNotIn = (ledger, lines) =>
-  lines.filter(line => {
+/** The event with just the lines that the ledger lacks. */
+export const withNewLines = (event, {items} = EMPTY_LEDGER) => ({
+  ...event,
+  lines: event.lines.filter(line => {
     const mark = markOf(line);
-    return !ledger.items.some(item => isSameMark(item.mark, mark));
-  });
+    return !items.some(item => isSameMark(item.mark, mark));
+  }),
+});

@@ -2,7 +2,7 @@ import {readChat} from './Chats';
 import {contentOf} from './Entries';
 import {isChat, withoutWords} from './Events';
 import {isSameMark, markOf} from './Hashes';
-import {ledgerOfLines, linesNotIn} from './Ledgers';
+import {withLines, withNewLines} from './Ledgers';
 
 /**
  * What a post brings, given what its chat or key has carried before.
@@ -10,27 +10,27 @@ import {ledgerOfLines, linesNotIn} from './Ledgers';
  * @typedef {object} News
  * @property {object[]} pieces What is to be judged, each alone, as events.
  * @property {?object} unsaved The event that its entry would hold, if any.
- * @property {() => object[]} unsavedPieces The pieces that are in that entry.
  * @property {boolean} isStale It is a chat with no new message.
+ * @property {boolean} stays It is such a chat, and still shows.
  * @property {boolean} mayRepeat Its entry may join an identical one.
+ * @property {boolean} [mustRepeat] If there is none to join, it is not saved.
  * @property {?number} postMark What a hold is to know its return by.
  * @property {({isSaved, isHeld}) => Ledger} ledgerAfter
  */
 
 const readWhole = (event, ledger, {hold}) => {
-  const lines = linesNotIn(ledger, event.lines);
-  const pieces = [lines.length > 0 ? {...event, lines} : event];
+  const fresh = event.lines.length > 0 ? withNewLines(event, ledger) : event;
   const postMark = markOf(contentOf(event));
   return {
-    pieces,
-    unsavedPieces: () => pieces,
+    pieces: [fresh.lines.length > 0 ? fresh : event],
     isStale: false,
+    stays: false,
     mayRepeat: true,
     postMark,
     unsaved: hold && isSameMark(hold.savedMark, postMark) ? null : event,
     // A return is judged by the lines that it was held by.
     ledgerAfter: ({isSaved, isHeld}) =>
-      isSaved && !isHeld ? ledgerOfLines(event.lines) : ledger,
+      isSaved && !isHeld ? withLines(ledger, event.lines) : ledger,
   };
 };
 

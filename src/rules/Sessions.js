@@ -30,15 +30,16 @@ export const countdownSeconds = ({startedAt, endsAt}, now) =>
       : Math.ceil((endsAt - now) / SECOND),
   );
 
-/** A session that seems to start in the future starts now, and is no longer for it. */
-export const pullSessionBack = (session, now) => {
-  const lead = Math.max(0, session.startedAt - now);
+/** A session after the clock has gone back from `before`. It has no longer left than it had. */
+export const pullSessionBack = (session, now, before) => {
+  const {startedAt, endsAt} = session;
+  const move =
+    endsAt !== null && isRunning(session, before)
+      ? instant => instant - (before - now)
+      : instant => Math.min(instant, now);
   return {
     ...session,
-    startedAt: session.startedAt - lead,
-    // One that has already ended must not seem to have run since.
-    endsAt:
-      session.endsAt &&
-      (session.active ? session.endsAt - lead : Math.min(session.endsAt, now)),
+    startedAt: move(startedAt),
+    endsAt: endsAt && move(endsAt),
   };
 };

@@ -1,6 +1,6 @@
-import {GROUP_WINDOW} from '../Constants';
+import {GROUP_WINDOW, MAX_LIST_ITEMS} from '../Constants';
 import {isChat, textsOf, withoutWords} from './Events';
-import {foldFields, foldText} from './Folding';
+import {foldText} from './Folding';
 import {hashOf} from './Hashes';
 
 const WORDS = /[\p{L}\p{N}\p{M}]+/gu;
@@ -13,23 +13,34 @@ const wordMarks = folded =>
  * What a summary needs to know of one of its children, an event or an entry.
  * `verdict` is null for one that was let through.
  */
-export const describeChild = (child, verdict) => ({
+export const describeChild = (child, verdict, texts = textsOf(child)) => ({
   postedAt: child.lastPostedAt ?? child.postedAt,
   verdict,
   isChat: isChat(child),
-  words: isChat(child) ? [] : wordMarks(foldFields(textsOf(child))),
+  fields: texts.filter(Boolean).map(text => wordMarks(foldText(text))),
 });
+
+const sharedStart = (words, field) => {
+  const differs = words.findIndex((word, i) => word !== field[i]);
+  return differs === -1 ? words.length : differs;
+};
+
+// A line is made of the beginnings of a child's fields, such as its title and text.
+const isMadeOf = (words, fields) => {
+  const length = Math.max(0, ...fields.map(field => sharedStart(words, field)));
+  return (
+    length > 0 &&
+    (length === words.length || isMadeOf(words.slice(length), fields))
+  );
+};
 
 const isSaidBy = (line, children) => {
   const folded = foldText(line);
-  const words = wordMarks(folded);
+  const words = wordMarks(folded).slice(0, MAX_LIST_ITEMS);
   if (CUT_SHORT.test(folded) && words.length > 3) {
     words.pop();
   }
-  return (
-    words.length > 0 &&
-    children.some(child => words.every(word => child.words.includes(word)))
-  );
+  return children.some(child => isMadeOf(words, child.fields));
 };
 
 export const cameTogether = (summary, child) =>
@@ -37,17 +48,18 @@ export const cameTogether = (summary, child) =>
 
 /** Whether a summary stands for children, and not for something of its own. */
 export const hadChild = (summary, children) =>
-  children.some(
-    child =>
-      cameTogether(summary, child) ||
-      (child.isChat && (isChat(summary) || summary.lines.length > 0)),
-  ) || summary.lines.some(line => isSaidBy(line, children));
+  children.some(child => cameTogether(summary, child)) ||
+  (!isChat(summary) && summary.lines.some(line => isSaidBy(line, children)));
 
-/** Of a summary that had children, just the lines that none had; null if none. */
-export const leftoverOf = (summary, children) => {
-  const lines = children.some(child => child.isChat)
+/** The lines that no child had. One that came with a chat only retells the chats. */
+export const unsaidLines = (summary, children) =>
+  children.some(child => child.isChat && cameTogether(summary, child))
     ? []
     : summary.lines.filter(line => !isSaidBy(line, children));
+
+/** Of a summary that had children, just those lines; null if there are none. */
+export const leftoverOf = (summary, children) => {
+  const lines = unsaidLines(summary, children);
   return lines.length > 0 ? {...withoutWords(summary), lines} : null;
 };
 

@@ -47,6 +47,7 @@ export const remember = (map, key, value, limit = REMEMBERED) => {
 export const draftOf = (map, limit) => {
   const changes = new Map();
   return {
+    original: map,
     changes,
     get: key => (changes.has(key) ? changes : map).get(key),
     set: (key, value) => changes.set(key, value),

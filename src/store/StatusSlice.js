@@ -1,5 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {LISTENER, STORAGE} from '../Constants';
+import {LISTENER, SECOND, STORAGE} from '../Constants';
 
 // What is known only while the process lives.
 const slice = createSlice({
@@ -15,7 +15,7 @@ const slice = createSlice({
     hasAppsFailed: false,
     canRemind: true,
     hasScreenLock: true,
-    isUnlocked: false,
+    unlockedAt: null,
     isInFront: true,
     isPastGate: false,
     /** Long work on History: `{isErasing, share}`. */
@@ -49,18 +49,22 @@ const slice = createSlice({
     screenLockChecked: (state, {payload}) => {
       state.hasScreenLock = payload;
     },
-    historyUnlocked: state => {
-      state.isUnlocked = true;
+    historyUnlocked: (state, {payload: now}) => {
+      state.unlockedAt = now;
     },
     gateSkipped: state => {
       state.isPastGate = true;
     },
-    appEntered: state => {
+    appEntered: (state, {payload: now}) => {
+      // An unlock can land just before the app is back from Android's PIN screen.
+      if (!state.isInFront && Math.abs(now - state.unlockedAt) > 3 * SECOND) {
+        state.unlockedAt = null;
+      }
       state.isInFront = true;
     },
     appLeft: state => {
       state.isInFront = false;
-      state.isUnlocked = false;
+      state.unlockedAt = null;
     },
     appsListed: (state, {payload}) => {
       state.hasAppsFailed = !payload;

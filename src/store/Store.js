@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {connectHistory} from '../services/history/Connection';
 import {createMemory} from '../services/Memory';
 import {createQueue} from '../services/Queue';
+import {FRESH_VALUES} from '../services/values/Shapes';
 import {readValues} from '../services/values/StoredValues';
 import {noteSalvage} from './saved/Incidents';
 import saved from './SavedSlice';
@@ -10,8 +11,10 @@ import status, {historyCopied, historyWorkEnded} from './StatusSlice';
 /** Builds the store on a Device. Thunks get it, with the services made from it. */
 export const createStore = ({database, ...device}) => {
   const history = connectHistory(database, {
-    loadReadUntil: async () =>
-      (await readValues(device.keyValue)).values.marks?.readUntil ?? {},
+    loadValues: async () => ({
+      ...FRESH_VALUES,
+      ...(await readValues(device.keyValue)).values,
+    }),
     onProgress: share => store.dispatch(historyCopied(share)),
     onSalvage: count => store.dispatch(noteSalvage(count)),
     onBuilt: () => store.dispatch(historyWorkEnded()),

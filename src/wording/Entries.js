@@ -4,7 +4,7 @@ import {chatIdOf, isChat, messageLine} from '../rules/Events';
 import {excerpt} from '../rules/Highlights';
 import {indexOfTerm} from '../rules/Keywords';
 import {nameChat} from '../rules/Parts';
-import {formatNumber} from './Counts';
+import {formatNumber, joinNotes} from './Counts';
 import {HOLDING_LIMIT} from './Rules';
 import {describeReturn} from './Verdicts';
 
@@ -31,12 +31,7 @@ export const nameThread = entry =>
   chatIdOf(entry) ? nameChat(entry) : entry.appLabel;
 
 export const lastLineOf = entry =>
-  messageLine({
-    sender: !chatIdOf(entry) && entry.title,
-    text: excerpt(entry)
-      .map(part => part.text)
-      .join(''),
-  });
+  joinNotes(!chatIdOf(entry) && entry.title, excerpt(entry)[0]?.text);
 
 const OLDEST_CREDIBLE = 365 * DAY;
 

@@ -34,9 +34,9 @@ export const PART_MODES = {
 
 export const WORK_BADGE = {label: 'Work', icon: 'work-outline', tone: 'soft'};
 
-export const SOUND_NOTE = 'A sound may start before Feltbell hides it.';
+export const SOUND_NOTE = 'A sound may still start.';
 
 export const FOLLOW_APP = 'Follow the app';
 
 export const describeChoice = (label, mode) =>
-  `${label}: ${PART_MODES[mode]?.label ?? FOLLOW_APP}.${hides(mode) ? ' A sound may still start.' : ''}`;
+  `${label}: ${PART_MODES[mode]?.label ?? FOLLOW_APP}.${hides(mode) ? ` ${SOUND_NOTE}` : ''}`;

@@ -108,9 +108,9 @@ const AppRuleScreen = ({navigation, route}) => {
           <LinkRow
             icon="history"
             title={
-              hidden
-                ? `${plural(hidden.count, 'notification')} hidden`
-                : 'Hidden notifications'
+              hidden === undefined
+                ? 'Hidden notifications'
+                : `${plural(hidden, 'notification')} hidden`
             }
             detail="View in History"
             onPress={() => navigation.push('Entries', {app})}

@@ -29,15 +29,11 @@ const readOn = async (reader, from, onDamage) => {
   return [];
 };
 
-const copyFile = async (
-  database,
-  name,
-  {loadReadUntil, onProgress, onDamage},
-) => {
+const copyFile = async (database, name, {loadValues, onProgress, onDamage}) => {
   const query = (sql, values) => database.querySetAside(name, sql, values);
   const first = async sql => (await unlessDamaged(query(sql, []), []))[0];
   const format = (await first('PRAGMA user_version'))?.user_version;
-  const reader = READERS[format]?.(query, await loadReadUntil());
+  const reader = READERS[format]?.(query, await loadValues());
   if (format !== 1) {
     onDamage();
   }

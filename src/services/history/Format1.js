@@ -50,7 +50,7 @@ const holdOf = entry => [
   ),
 ];
 
-export const readFormat1 = (query, readUntil) => ({
+export const readFormat1 = (query, {marks: {readUntil}}) => ({
   readEntries: async (from, limit) =>
     (
       await query(

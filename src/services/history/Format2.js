@@ -1,11 +1,11 @@
 import {unlessDamaged} from '../Failures';
-import {packOrigin} from './Origins';
+import {appIdOf, packOrigin} from './Origins';
 import {fromRow} from './Rows';
 import {unpackTexts} from './Texts';
 
 // How to read what is left of a damaged history in today's format.
 
-export const readFormat2 = query => {
+export const readFormat2 = (query, {seenApps}) => {
   const origins = new Map();
 
   // Each is read alone, so that a damaged page of them costs no entry its text.
@@ -16,7 +16,9 @@ export const readFormat2 = query => {
         [],
       );
       const makeshift = packOrigin(
-        {packageName: unpackTexts(row).appLabel},
+        seenApps.find(app => appIdOf(app.packageName) === row.app) ?? {
+          packageName: unpackTexts(row).appLabel,
+        },
         String(row.thread),
       );
       origins.set(row.origin, found?.facts ?? makeshift);

@@ -45,7 +45,7 @@ const mergeRepeats = async (history, sightings) => {
       ? (changed[places.get(identity)] ?? stored.get(identity)?.[0])
       : null;
     const merged = known && absorb(known, sighting);
-    if (!merged || merged !== known) {
+    if (merged ? merged !== known : !sighting.mustRepeat) {
       const place = (merged ? places.get(identity) : null) ?? changed.length;
       changed[place] = merged ?? sighting;
       places.set(identity, place);
@@ -56,7 +56,7 @@ const mergeRepeats = async (history, sightings) => {
 
 /**
  * Saves up to BATCH_SIZE sightings, and runs the other statements, in one
- * transaction. One that `mayRepeat` joins the entry that it repeats.
+ * transaction. A sighting is an entry with its News's `mayRepeat` and `mustRepeat`.
  */
 export const saveSightings = (history, sightings, statements = []) =>
   history.inTurn(async () =>

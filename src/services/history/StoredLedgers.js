@@ -7,9 +7,9 @@ const [IS_LIVE, IS_TIMED, FLAGS] = [1, 2, 4];
 const KEPT_FOR = 30 * DAY;
 
 // Only what was hidden is stored, and each mark is shortened first.
-const pack = ({postMark, isOfChats, items}) =>
+const pack = ({postMark, items}) =>
   JSON.stringify([
-    isOfChats ? 1 : 0,
+    Number(items.some(item => !item.isTimed && !item.isSaved)),
     postMark && shorten(postMark),
     items
       .filter(item => item.isSaved)
@@ -22,14 +22,14 @@ const pack = ({postMark, isOfChats, items}) =>
   ]);
 
 const unpack = ({storedAt, marks}) => {
-  const [ofChats, postMark, numbers] = JSON.parse(marks);
+  const [gaps, postMark, numbers] = JSON.parse(marks);
   const items = numbers.map(number => ({
     mark: Math.floor(number / FLAGS),
     isTimed: Boolean(number & IS_TIMED),
     isSaved: true,
     liveIn: Boolean(number & IS_LIVE) && ANY_KEY,
   }));
-  return {postMark, isOfChats: Boolean(ofChats), items, storedAt};
+  return {postMark, hasGaps: Boolean(gaps), items, storedAt};
 };
 
 /** The ledger for each of up to BATCH_SIZE ids. */

@@ -27,7 +27,11 @@ const MARKS = v.object({
   // Post times that a corrected clock left in the future. Catching up spares them.
   futurePosts: v.optional(v.array(v.number()), []),
   trust: v.nullish(
-    v.object({trustedAt: v.number(), pendingAt: v.number()}),
+    v.object({
+      trustedAt: v.number(),
+      pendingAt: v.number(),
+      peakAt: v.optional(v.number()),
+    }),
     null,
   ),
   // Up to when, for each reason, the entries of a format 1 history count as read.

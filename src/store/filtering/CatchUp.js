@@ -1,4 +1,4 @@
-import {PASS} from '../../Constants';
+import {MINUTE, PASS} from '../../Constants';
 import {verdictOnArrival, wasMissed} from '../../rules/CatchUp';
 import {readShade} from '../phone/Shade';
 import {runAllTasks, runTasks} from './Filtering';
@@ -12,9 +12,14 @@ const foundSummaryTask = summary => ({
     const verdict = verdictOnArrival(summary, plan);
     plan.drafts.showing.set(summary.key, summary.postedAt);
     if (verdict?.isHidden || verdict?.cause.kind === PASS.NO_RULE) {
-      awaitSummary(plan, summary);
+      awaitSummary(plan, summary, !verdict.isHidden);
     }
   },
+});
+
+const releaseTask = isOver => ({
+  run: ({drafts: {holds}, now}) =>
+    holds.original.forEach(hold => isOver(hold, now) && holds.delete(hold.key)),
 });
 
 const taskFor = event =>
@@ -38,24 +43,21 @@ export const catchUp =
       ),
     );
     const now = clock.now();
+    const hasComeAndGone = ({key, heldUntil}) =>
+      heldUntil + MINUTE <= now && !keys.has(key);
     const found = shade
       .filter(({postedAt}) => postedAt <= connectedAt || postedAt > now)
       .sort((a, b) => a.postedAt - b.postedAt);
-    await dispatch(runAllTasks(found.map(taskFor)));
+    await dispatch(
+      runAllTasks([releaseTask(hasComeAndGone), ...found.map(taskFor)]),
+    );
     memory.hasSeenShade = true;
     await dispatch(noteSources(found));
     await dispatch(noteFuturePosts());
   };
 
 /** Android drops the originals of what is snoozed when the phone restarts. */
-export const releaseHolds =
-  bootedAt =>
-  (dispatch, getState, {memory}) => {
-    const run = plan =>
-      memory.holds.forEach(({key, heldAt}) => {
-        if (heldAt <= bootedAt || heldAt > plan.now) {
-          plan.drafts.holds.delete(key);
-        }
-      });
-    return dispatch(runTasks([{run}]));
-  };
+export const releaseHolds = bootedAt =>
+  runTasks([
+    releaseTask(({heldAt}, now) => heldAt <= bootedAt || heldAt > now),
+  ]);

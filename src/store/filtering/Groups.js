@@ -1,6 +1,4 @@
 import {LOG, PASS, SUMMARY_WAIT} from '../../Constants';
-import {hide} from '../../rules/Decision';
-import {contentOf} from '../../rules/Entries';
 import {
   groupOf,
   hasText,
@@ -8,167 +6,103 @@ import {
   isChild,
   withoutWords,
 } from '../../rules/Events';
-import {markOf} from '../../rules/Hashes';
 import {
   EMPTY_LEDGER,
   ledgerIdOf,
-  ledgerOfLines,
-  linesNotIn,
+  withLines,
+  withNewLines,
 } from '../../rules/Ledgers';
 import {groupBy} from '../../rules/Lists';
 import {
-  cameTogether,
-  describeChild,
   findLastHidden,
   hadChild,
   leftoverOf,
+  unsaidLines,
 } from '../../rules/Summaries';
-import {readEntries} from '../../services/history/Reading';
-import {reviseEntry} from '../../services/history/Saving';
-import {remember} from '../../services/Memory';
 import {attempt} from '../Diagnostics';
 import {readShade} from '../phone/Shade';
-import {historyEdited} from '../StatusSlice';
+import {findChildren} from './Children';
 import {runAllTasks} from './Filtering';
 import {carryOut, letThrough} from './Outcomes';
 import {awaitSummary, judgeNow, noteChild, readPost} from './Plan';
-import {wakeForGroups} from './Waking';
-
-const RECENT_ENTRIES = 50;
-
-const verdictOf = entry => ({
-  ...hide(entry.reason, entry.ruleId, entry.reasonDetail),
-  heldUntil: entry.returnsAt,
-});
-
-// A summary that was saved before its children came gives way to them.
-const trimSummaries =
-  (entries, children) =>
-  async (dispatch, getState, {history}) => {
-    const early = entries.filter(
-      entry =>
-        !isChat(entry) &&
-        children.some(
-          child =>
-            child.postedAt > entry.postedAt && cameTogether(entry, child),
-        ),
-    );
-    for (const {seq} of early) {
-      await reviseEntry(history, seq, entry => leftoverOf(entry, children));
-      dispatch(historyEdited());
-    }
-  };
-
-/**
- * All that is known of a group's children. History is asked if memory cannot
- * tell: after a kill, or about a line.
- */
-const findChildren =
-  (group, {packageName}, summary) =>
-  async (dispatch, getState, {history, memory}) => {
-    const {children = [], isAsked} = memory.groups.get(group) ?? {};
-    if (isAsked && !(summary && leftoverOf(summary, children))) {
-      return children;
-    }
-    const entries = (
-      await readEntries(history, {packageName}, RECENT_ENTRIES)
-    ).filter(entry => groupOf(entry) === group);
-    const all = entries
-      .filter(isChild)
-      .reverse()
-      .map(entry => describeChild(entry, verdictOf(entry)))
-      .concat(children);
-    remember(memory.groups, group, {
-      children: isAsked ? children : all,
-      isAsked: true,
-    });
-    await dispatch(
-      trimSummaries(
-        entries.filter(entry => entry.isGroupSummary),
-        all,
-      ),
-    );
-    return all;
-  };
 
 // Of a summary that had children, only lines that nothing has said are news.
-const newsOf = (summary, ledger, children) => {
-  const isOfChats = children.some(child => child.isChat);
-  const lines = linesNotIn(ledger, summary.lines);
+const retelling = (post, children) => {
+  const {event, ledger} = post;
+  const fresh = withNewLines(event, ledger);
   return {
-    unsaved: leftoverOf({...summary, lines}, children),
-    isStale: isOfChats || lines.length === 0,
-    postMark: markOf(contentOf(summary)),
-    ledgerAfter: ({isSaved}) => {
-      const next = isOfChats
-        ? {...ledger, isOfChats}
-        : ledgerOfLines(summary.lines);
-      return isSaved ? next : ledger;
+    ...post,
+    ledgerId: isChat(event) ? null : post.ledgerId,
+    news: {
+      unsaved: leftoverOf(fresh, children),
+      isStale: fresh.lines.length === 0,
+      postMark: post.news.postMark,
+      ledgerAfter: ({isSaved}) =>
+        isSaved ? withLines(ledger, event.lines) : ledger,
     },
   };
 };
 
-const A_CHAT = {isChat: true, words: []};
-
 /**
- * The Task for a summary with no child showing. It goes the way of its last
- * child. If it had none it may say something of its own, and is saved whole.
+ * A summary with no child showing goes the way of its last child. If it had none
+ * it may say something of its own, and is judged and saved whole.
  */
-const summaryTask = (summary, knownChildren) => {
-  const ledgerId = isChat(summary)
-    ? ledgerIdOf(summary)
-    : `summary\n${groupOf(summary)}`;
-  const run = plan => {
-    const ledger = plan.drafts.ledgers.get(ledgerId) ?? EMPTY_LEDGER;
-    const children = ledger.isOfChats
-      ? [A_CHAT, ...knownChildren]
-      : knownChildren;
-    const post = readPost(plan, summary, ledgerId);
-    const own = judgeNow(plan, post);
-    const last =
-      (own.isHidden || own.cause.kind === PASS.NO_RULE) &&
-      findLastHidden(summary, children);
-    const verdict = last
-      ? {...last, heldUntil: last.heldUntil > plan.now ? last.heldUntil : null}
-      : own;
-    const isLone = hasText(summary) && !hadChild(summary, children);
-    carryOut(
-      plan,
-      isLone
-        ? post
-        : {
-            ...post,
-            ledgerId: isChat(summary) ? null : ledgerId,
-            news: newsOf(summary, ledger, children),
-          },
-      verdict,
-    );
-    if (plan.entries.some(entry => entry.notificationKey === summary.key)) {
-      plan.drafts.groups.set(groupOf(summary), {children: knownChildren});
-    }
-  };
-  return {ledgerId, run};
+const planEmptied = (plan, summary, children, wasLetThrough) => {
+  const post = readPost(plan, summary, ledgerIdOf(summary));
+  const own = judgeNow(plan, post);
+  const last =
+    (own.isHidden || own.cause.kind === PASS.NO_RULE) &&
+    findLastHidden(summary, children);
+  const verdict = last
+    ? {...last, heldUntil: last.heldUntil > plan.now ? last.heldUntil : null}
+    : {...own, isHidden: own.isHidden && !wasLetThrough};
+  const isLone = hasText(summary) && !hadChild(summary, children);
+  const savedBefore = plan.entries.length;
+  carryOut(plan, isLone ? post : retelling(post, children), verdict);
+  if (plan.entries.length > savedBefore) {
+    // Its entry may have to give way to a later child, so History is asked again.
+    plan.drafts.groups.set(groupOf(summary), {children, isAsked: false});
+  }
 };
 
-const occupiedTask = summary => ({
-  run: plan => {
-    letThrough(plan, {event: summary});
-    noteChild(plan, withoutWords(summary), null);
-  },
-});
-
-const taskFor = (group, source, showing, now) => async dispatch => {
-  const summary = showing.find(event => event.isGroupSummary);
-  if (summary && showing.some(isChild)) {
-    return occupiedTask(summary);
+// The lines of children that were let through must not be saved when it goes.
+const planOccupied = (plan, summary) => {
+  const {groups, ledgers} = plan.drafts;
+  const ledgerId = !isChat(summary) && ledgerIdOf(summary);
+  if (ledgerId) {
+    const ledger = ledgers.get(ledgerId) ?? EMPTY_LEDGER;
+    const fresh = withNewLines(summary, ledger);
+    const unsaid = unsaidLines(
+      fresh,
+      groups.get(groupOf(summary))?.children ?? [],
+    );
+    ledgers.set(
+      ledgerId,
+      withLines(
+        ledger,
+        summary.lines.filter(line => !unsaid.includes(line)),
+      ),
+    );
   }
-  if (now - summary?.postedAt < SUMMARY_WAIT && summary.postedAt <= now) {
-    return {run: plan => awaitSummary(plan, summary)};
+  letThrough(plan, {event: summary});
+  noteChild(plan, withoutWords(summary), null);
+};
+
+const taskFor = (group, due, showing, now) => async dispatch => {
+  const summary = showing.find(event => event.isGroupSummary);
+  const task = run => summary && {ledgerId: ledgerIdOf(summary), run};
+  if (summary && showing.some(isChild)) {
+    return task(plan => planOccupied(plan, summary));
+  }
+  if (summary?.postedAt <= now && now < summary.postedAt + SUMMARY_WAIT) {
+    return task(plan => awaitSummary(plan, summary));
   }
   const children = await dispatch(
-    attempt(LOG.SAVE_FAILED, findChildren(group, source, summary)),
+    attempt(LOG.READ_FAILED, findChildren(group, due.packageName, summary)),
   );
-  return summary && summaryTask(summary, children ?? []);
+  return task(plan =>
+    planEmptied(plan, summary, children ?? [], due.wasLetThrough),
+  );
 };
 
 /** Looks at the summaries that have had their moment, on being woken for them. */
@@ -176,6 +110,7 @@ export const filterSummaries =
   wokenFor =>
   async (dispatch, getState, {clock, memory}) => {
     const now = Math.max(clock.now(), wokenFor);
+    // One far ahead was set before the clock was put back.
     const due = Array.from(memory.dueGroups).filter(
       ([, {dueAt}]) => dueAt <= now || dueAt > now + 2 * SUMMARY_WAIT,
     );
@@ -186,11 +121,10 @@ export const filterSummaries =
       groupOf,
     );
     const tasks = [];
-    for (const [group, source] of due) {
+    for (const [group, each] of due) {
       tasks.push(
-        await dispatch(taskFor(group, source, showing.get(group) ?? [], now)),
+        await dispatch(taskFor(group, each, showing.get(group) ?? [], now)),
       );
     }
     await dispatch(runAllTasks(tasks.filter(Boolean)));
-    await dispatch(wakeForGroups());
   };

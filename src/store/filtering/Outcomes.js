@@ -8,10 +8,25 @@ import {awaitSummary, noteChild} from './Plan';
 
 // What can become of a post, as changes to a plan.
 
+// An unchanged ledger is stored again once a day, to show that it is in use.
+const keepLedger = (plan, id, ledger, hasChanged) => {
+  const now = datedNow(plan.marks.trust, plan.now);
+  const isAged = ledger.storedAt > 0 && now - ledger.storedAt > 2 * DAY;
+  const isDue =
+    hasChanged || (isAged && ledger.items.some(item => item.isSaved));
+  const kept = isDue
+    ? {...ledger, storedAt: hasChanged ? now : now - (now % DAY)}
+    : ledger;
+  plan.drafts.ledgers.set(id, kept);
+  if (isDue) {
+    plan.ledgersToStore.set(id, kept);
+  }
+};
+
 export const letThrough = (plan, {event, ledgerId, news}) => {
-  const {showing, holds, ledgers} = plan.drafts;
+  const {showing, holds} = plan.drafts;
   if (ledgerId) {
-    ledgers.set(ledgerId, news.ledgerAfter({isSaved: false}));
+    keepLedger(plan, ledgerId, news.ledgerAfter({isSaved: false}), false);
   }
   showing.set(event.key, event.postedAt);
   holds.delete(event.key);
@@ -44,26 +59,18 @@ const takeAway = (plan, {event, hold}, verdict, nextHold) => {
 // It cannot be saved, so Android keeps it until it can.
 const putOff = (plan, post, verdict) => {
   const {ledgerId, hold, news} = post;
+  const heldUntil = Math.min(
+    plan.now + SHORT_SNOOZE,
+    verdict.heldUntil ?? Infinity,
+  );
   if (ledgerId) {
     plan.drafts.ledgers.set(ledgerId, news.ledgerAfter({isSaved: false}));
   }
   takeAway(plan, post, verdict, {
-    heldUntil: plan.now + SHORT_SNOOZE,
-    isPromised: hold?.isPromised ?? false,
+    heldUntil,
+    isPromised: heldUntil === verdict.heldUntil || Boolean(hold?.isPromised),
     savedMark: hold?.savedMark ?? null,
   });
-};
-
-// A ledger that has not changed is stored once a day, to show that it is in use.
-const keepLedger = (plan, {ledgerId, news}, hiddenAt, isHeld) => {
-  const ledger = news.ledgerAfter({isSaved: true, isHeld});
-  const isDue =
-    news.unsaved || !news.isStale || Math.abs(hiddenAt - ledger.storedAt) > DAY;
-  const kept = isDue ? {...ledger, storedAt: hiddenAt} : ledger;
-  plan.drafts.ledgers.set(ledgerId, kept);
-  if (isDue) {
-    plan.ledgersToStore.set(ledgerId, kept);
-  }
 };
 
 const saveAndTake = (plan, post, verdict) => {
@@ -80,13 +87,22 @@ const saveAndTake = (plan, post, verdict) => {
       hiddenAt,
       returnsAt,
     });
-    entry.isReturn = Boolean(hold?.isAway && hold.savedMark);
-    entry.mayRepeat = news.mayRepeat;
-    entry.isSweptUp = Boolean(post.isSweptUp);
-    plan.entries.push(entry);
+    plan.entries.push(
+      Object.assign(entry, {
+        isSweptUp: Boolean(post.isSweptUp),
+        isReturn: Boolean(hold?.isAway && hold.savedMark),
+        mayRepeat: news.mayRepeat,
+        mustRepeat: news.mustRepeat,
+      }),
+    );
   }
   if (ledgerId) {
-    keepLedger(plan, post, hiddenAt, isPromised);
+    keepLedger(
+      plan,
+      ledgerId,
+      news.ledgerAfter({isSaved: true, isHeld: isPromised}),
+      news.unsaved || !news.isStale,
+    );
   }
   takeAway(
     plan,

@@ -1,5 +1,5 @@
 import {SUMMARY_WAIT} from '../../Constants';
-import {groupOf, threadOf} from '../../rules/Events';
+import {groupOf, isChat, threadOf} from '../../rules/Events';
 import {judge} from '../../rules/Holding';
 import {EMPTY_LEDGER} from '../../rules/Ledgers';
 import {readNews} from '../../rules/News';
@@ -45,7 +45,7 @@ export const readPost = ({drafts}, event, ledgerId, isFound = false) => {
   const hold = drafts.holds.get(event.key);
   const isShowing = isFound || Boolean(drafts.showing.get(event.key));
   const news = readNews(event, ledger, {isShowing, hold, isFound});
-  return {event, ledgerId, hold, isShowing, news};
+  return {event, ledgerId, ledger, hold, isShowing, news};
 };
 
 export const judgeNow = (plan, {event, hold, isShowing, news}) =>
@@ -60,10 +60,12 @@ export const judgeNow = (plan, {event, hold, isShowing, news}) =>
 // So that one wake-up serves the groups of a burst.
 const WAKE_STEP = 250;
 
-export const awaitSummary = ({drafts, now}, event) =>
+/** Has Groups look at this event's summary. One that `wasLetThrough` goes only with a child. */
+export const awaitSummary = ({drafts, now}, event, wasLetThrough = false) =>
   drafts.dueGroups.set(groupOf(event), {
     packageName: event.packageName,
     groupKey: event.groupKey,
+    wasLetThrough,
     dueAt: now - (now % WAKE_STEP) + WAKE_STEP + SUMMARY_WAIT,
   });
 
@@ -75,6 +77,6 @@ export const noteChild = ({drafts: {groups}}, event, verdict) => {
     isAsked,
     children: children
       .slice(1 - REMEMBERED_CHILDREN)
-      .concat(describeChild(event, verdict)),
+      .concat(describeChild(event, verdict, isChat(event) ? [] : undefined)),
   });
 };

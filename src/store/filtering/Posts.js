@@ -7,8 +7,8 @@ const STAYS = {isHidden: false};
 
 const planPost = (plan, event, ledgerId) => {
   const post = readPost(plan, event, ledgerId);
-  const {isStale} = post.news;
-  const verdict = isStale && post.isShowing ? STAYS : judgeNow(plan, post);
+  const {isStale, stays} = post.news;
+  const verdict = stays ? STAYS : judgeNow(plan, post);
   if (carryOut(plan, post, verdict)) {
     plan.hidden.push(event);
     return;
@@ -29,12 +29,12 @@ export const postTask = event => {
   return {ledgerId, run: plan => planPost(plan, event, ledgerId)};
 };
 
-/** The Task for one found in the shade, which is judged only if `isDue(news, plan)`. */
+/** The Task for one found in the shade, which is judged only if `isDue(post, plan)`. */
 export const foundTask = (event, isDue) => {
   const ledgerId = ledgerIdOf(event);
   const run = plan => {
     const post = readPost(plan, event, ledgerId, true);
-    carryOut(plan, post, isDue(post.news, plan) ? judgeNow(plan, post) : STAYS);
+    carryOut(plan, post, isDue(post, plan) ? judgeNow(plan, post) : STAYS);
   };
   return {ledgerId, run};
 };

@@ -32,8 +32,11 @@ const sweptTask = (event, reason, request) => {
   const ledgerId = ledgerIdOf(event);
   const run = plan => {
     const post = {...readPost(plan, event, ledgerId), isSweptUp: true};
-    carryOut(plan, post, request.verdict);
-    plan.removals.delete(event.key);
+    // If it cannot be saved it stays unknown, so that a chat's next post brings it.
+    if (plan.canSave) {
+      carryOut(plan, post, request.verdict);
+      plan.removals.delete(event.key);
+    }
     planGone(plan, event.key, reason);
   };
   return {ledgerId, run};

@@ -1,6 +1,5 @@
 import {PAGE_SIZE} from '../../Constants';
 import {isShorter, keptFrom} from '../../rules/Retention';
-import {datedNow} from '../../rules/Trust';
 import {countByApp} from '../../services/history/Overviews';
 import {
   countEntries,
@@ -9,12 +8,12 @@ import {
   readOldest,
 } from '../../services/history/Reading';
 import {readLastSlot} from '../../services/history/Texts';
-import {selectIsReady, selectMarks, selectSettings} from '../Selectors';
+import {selectIsReady, selectSettings} from '../Selectors';
 
 const cutoffOf =
   retention =>
   (dispatch, getState, {clock}) =>
-    keptFrom(retention, datedNow(selectMarks(getState()).trust, clock.now()));
+    keptFrom(retention, clock.now());
 
 /** The filter, less what has expired and is waiting to be erased. */
 export const keptOf = filter => (dispatch, getState) => ({

@@ -12,7 +12,11 @@ import {historyEdited, savingChecked} from '../StatusSlice';
 
 // Each chore does one short step, and resolves to whether it has more to do.
 
-const selectTrustedAt = state => selectMarks(state).trust?.trustedAt ?? 0;
+// If the clock has gone back behind it, either may be the wrong one.
+const selectTrustedAt = state => {
+  const {trustedAt = 0, pendingAt = 0} = selectMarks(state).trust ?? {};
+  return Math.min(trustedAt, pendingAt);
+};
 
 const redate = async (dispatch, getState, {clock, history}) => {
   const now = datedNow(selectMarks(getState()).trust, clock.now());

@@ -10,24 +10,26 @@ import {checkScreenLock} from './Lock';
 import {checkReminder} from './Reminders';
 
 /** Brings everything up to date as the app comes to the front. */
-export const openApp = () => async dispatch => {
-  dispatch(appEntered());
-  dispatch(clockChanged());
-  await dispatch(awaitValues());
-  await dispatch(followClock());
-  await dispatch(checkScreenLock());
-  await dispatch(keepConnected());
-  await Promise.all(
-    [
-      loadApps(),
-      thenSyncFocus(expireSessions()),
-      checkReminder(),
-      checkSaving(),
-      tidyHistory(),
-    ].map(dispatch),
-  );
-  await dispatch(storeNotes());
-};
+export const openApp =
+  () =>
+  async (dispatch, getState, {clock}) => {
+    dispatch(appEntered(clock.now()));
+    dispatch(clockChanged());
+    await dispatch(awaitValues());
+    await dispatch(followClock());
+    await dispatch(checkScreenLock());
+    await dispatch(keepConnected());
+    await Promise.all(
+      [
+        loadApps(),
+        thenSyncFocus(expireSessions()),
+        checkReminder(),
+        checkSaving(),
+        tidyHistory(),
+      ].map(dispatch),
+    );
+    await dispatch(storeNotes());
+  };
 
 /** Follows the phone while there are screens. Returns the function that stops. */
 export const watchPhone =

@@ -12,7 +12,7 @@ const selectWantsLock = state =>
 export const selectIsLocked = state =>
   selectWantsLock(state) &&
   state.status.hasScreenLock &&
-  !state.status.isUnlocked;
+  state.status.unlockedAt === null;
 
 /** Asks whether the phone has a screen lock, and blanks Recents if History is guarded. */
 export const checkScreenLock = () =>
@@ -24,9 +24,9 @@ export const checkScreenLock = () =>
 /** Has the owner unlock History, until the app is left. Resolves to whether it is open. */
 export const unlockHistory =
   () =>
-  async (dispatch, getState, {lock}) => {
+  async (dispatch, getState, {clock, lock}) => {
     if (selectIsLocked(getState()) && (await lock.unlock())) {
-      dispatch(historyUnlocked());
+      dispatch(historyUnlocked(clock.now()));
     }
     return !selectIsLocked(getState());
   };

@@ -1,58 +1,59 @@
 import {pullSessionBack} from '../../rules/Sessions';
-import {observeClock} from '../../rules/Trust';
+import {isInDip, trustAfterSetBack, trustAt} from '../../rules/Trust';
 import {thenSyncFocus} from '../edits/Sessions';
 import {redateHistory} from '../history/Tidying';
-import {selectIsReady, selectMarks} from '../Selectors';
+import {selectIsReady} from '../Selectors';
 import {noteMarks, noteValues} from './Writing';
 
-const pullMarksBack = (marks, now) => ({
-  ...marks,
-  rulesChangedAt: marks.rulesChangedAt && Math.min(marks.rulesChangedAt, now),
-  zoneChangedAt: Math.min(marks.zoneChangedAt, now),
-});
-
-const isInFuture = ({focus, pause, marks}, now) =>
+// The latest that the clock is known to have read.
+const latestReading = ({focus, pause, marks}, {lastReading}) =>
   Math.max(
+    lastReading,
     focus.startedAt,
     pause.startedAt,
     marks.rulesChangedAt,
     marks.zoneChangedAt,
     marks.trust?.pendingAt ?? 0,
-  ) > now;
+  );
 
-const pullValuesBack = ({focus, pause, marks}, now) => {
-  const pulled = pullSessionBack(focus, now);
+const pullValuesBack = ({focus, pause, marks}, now, before) => {
+  const pulled = pullSessionBack(focus, now, before);
   return {
     focus: pulled,
-    pause: pullSessionBack(pause, now),
+    pause: pullSessionBack(pause, now, before),
     marks: {
-      ...pullMarksBack(marks, now),
+      ...marks,
+      trust: trustAfterSetBack(marks.trust ?? trustAt(null, now), now, before),
+      rulesChangedAt:
+        marks.rulesChangedAt && Math.min(marks.rulesChangedAt, now),
+      zoneChangedAt: Math.min(marks.zoneChangedAt, now),
       reminderDueAt: marks.reminderDueAt && pulled.endsAt,
     },
   };
-};
-
-const adjust = (trust, wasSetBack) => async (dispatch, getState) => {
-  const before = selectMarks(getState()).trust;
-  await dispatch(noteMarks({trust}));
-  if (wasSetBack || trust.trustedAt < before?.trustedAt) {
-    dispatch(redateHistory());
-    await dispatch(thenSyncFocus(noteValues(pullValuesBack)));
-  }
 };
 
 /** Reads the clock. It moves the trusted time on, and leaves nothing in the future. */
 export const followClock =
   () =>
   (dispatch, getState, {clock, memory}) => {
+    if (!selectIsReady(getState())) {
+      return null;
+    }
     const {saved} = getState();
     const now = clock.now();
-    const wasSetBack = now < memory.lastReading || isInFuture(saved, now);
-    const trust = observeClock(saved.marks.trust, now, wasSetBack);
+    const before = latestReading(saved, memory);
     memory.lastReading = now;
-    return (
-      trust !== saved.marks.trust &&
-      selectIsReady(getState()) &&
-      dispatch(adjust(trust, wasSetBack))
-    );
+    if (now < before) {
+      dispatch(redateHistory());
+      return dispatch(
+        thenSyncFocus(
+          noteValues(values => pullValuesBack(values, now, before)),
+        ),
+      );
+    }
+    const trust = trustAt(saved.marks.trust, now);
+    if (trust !== saved.marks.trust && isInDip(saved.marks.trust)) {
+      dispatch(redateHistory());
+    }
+    return trust !== saved.marks.trust && dispatch(noteMarks({trust}));
   };
