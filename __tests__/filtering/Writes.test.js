@@ -1,5 +1,5 @@
 import {DAY} from '../../src/Constants';
-import {ERASE_BATCH} from '../../src/services/history/Erasing';
+import {STEP_SIZE} from '../../src/services/history/Sql';
 import {previewKeyword} from '../../src/store/edits/Previews';
 import {expireSessions} from '../../src/store/edits/Sessions';
 import {changeSettings} from '../../src/store/edits/Settings';
@@ -52,7 +52,7 @@ test('a post waits for one step of the daily clean-up, not for all of it', async
     }
   });
   await phone.play(post('a', 'First'));
-  expect([...storedAtCancel, stored()]).toEqual([3001, 3002 - ERASE_BATCH, 2]);
+  expect([...storedAtCancel, stored()]).toEqual([3001, 3002 - STEP_SIZE, 2]);
 });
 
 test('a burst is one transaction, before its first cancel', async () => {

@@ -1,29 +1,27 @@
 import {isSameMark, markOf, shorten} from './Hashes';
-import {groupBy} from './Lists';
 
 // Which of a post's messages its chat has carried before. Each `known` is set to
 // its LedgerItem.
 
 // Of several alike, the post carries the latest. Returns the items it has dropped.
 const matchTimed = (carried, known) => {
-  const unmatched = known.slice();
-  const marks = unmatched.map(item => item.mark);
-  const claim = mark => {
-    const at = marks.lastIndexOf(mark);
-    if (at === -1) {
-      return null;
+  const marks = known.map(item => item.mark);
+  carried.forEach((message, i) => {
+    const exact = marks.lastIndexOf(message.mark);
+    const at = exact === -1 ? marks.lastIndexOf(shorten(message.mark)) : exact;
+    if (at !== -1) {
+      marks[at] = 0;
+      message.known = known[at];
+      // Each one alike before it moves back to the earlier item.
+      for (let before = 0; before < i; before += 1) {
+        const other = carried[before];
+        if (other.mark === message.mark) {
+          [other.known, message.known] = [message.known, other.known];
+        }
+      }
     }
-    marks.splice(at, 1);
-    return unmatched.splice(at, 1)[0];
-  };
-  groupBy(carried, message => message.mark).forEach((alike, mark) =>
-    alike
-      .map(() => claim(mark) ?? claim(shorten(mark)))
-      .filter(Boolean)
-      .reverse()
-      .forEach((item, i) => (alike[i].known = item)),
-  );
-  return unmatched;
+  });
+  return known.filter((item, i) => marks[i] !== 0);
 };
 
 // Where each item stands among the carried, in order; null unless all do.

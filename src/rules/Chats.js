@@ -77,7 +77,6 @@ export const readChat = (event, ledger, {isShowing, hold, isFound}) => {
       mayRepeat &&
       carried.length > 1 &&
       stakes.every(each => each.known?.isSaved),
-    postMark: null,
     ledgerAfter,
   };
 };

@@ -84,7 +84,13 @@ export const decide = (event, rules, moment) => {
   if (rule.mode === PART_MODE.PRIORITY) {
     return leave(PASS.PRIORITY_PART, part.kind, part.label);
   }
-  const words = findKeywords(rules.keywords, textsOf(event), packageName);
+  // Text is folded only if a word could decide.
+  const isHiddenAnyway =
+    rule.mode === MODE.BLOCK || isRunning(rules.focus, moment.now);
+  const words =
+    isHiddenAnyway && !rules.keywords.some(allows)
+      ? []
+      : findKeywords(rules.keywords, textsOf(event), packageName);
   const appWord = words.find(word => allows(word) && word.packages);
   if (appWord) {
     return leave(PASS.APP_WORD, appWord.id, appWord.text);

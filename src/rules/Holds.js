@@ -1,4 +1,6 @@
-import {chatIdOf, readEvent} from './Events';
+import {contentOf} from './Entries';
+import {chatIdOf, isChat, readEvent} from './Events';
+import {markOf} from './Hashes';
 import {forecastReturn} from './Holding';
 
 /**
@@ -12,8 +14,12 @@ import {forecastReturn} from './Holding';
  * @property {number} heldUntil
  * @property {boolean} isPromised If not, it is judged afresh on its return.
  * @property {boolean} isAway Android has reported the snooze.
- * @property {?number} savedMark The News's `postMark`, if that has been saved.
+ * @property {?number} savedMark From `markContent`, if that has been saved.
  */
+
+/** What a return is known by. A chat needs none, since its ledger knows each message. */
+export const markContent = item =>
+  isChat(item) ? null : markOf(contentOf(item));
 
 export const newHold = (event, fields) => ({
   key: event.key,

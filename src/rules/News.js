@@ -1,7 +1,7 @@
 import {readChat} from './Chats';
-import {contentOf} from './Entries';
 import {isChat, withoutWords} from './Events';
-import {isSameMark, markOf} from './Hashes';
+import {isSameMark} from './Hashes';
+import {markContent} from './Holds';
 import {withLines, withNewLines} from './Ledgers';
 
 /**
@@ -14,20 +14,18 @@ import {withLines, withNewLines} from './Ledgers';
  * @property {boolean} stays It is such a chat, and still shows.
  * @property {boolean} mayRepeat Its entry may join an identical one.
  * @property {boolean} [mustRepeat] If there is none to join, it is not saved.
- * @property {?number} postMark What a hold is to know its return by.
  * @property {({isSaved, isHeld}) => Ledger} ledgerAfter
  */
 
 const readWhole = (event, ledger, {hold}) => {
   const fresh = event.lines.length > 0 ? withNewLines(event, ledger) : event;
-  const postMark = markOf(contentOf(event));
   return {
     pieces: [fresh.lines.length > 0 ? fresh : event],
     isStale: false,
     stays: false,
     mayRepeat: true,
-    postMark,
-    unsaved: hold && isSameMark(hold.savedMark, postMark) ? null : event,
+    unsaved:
+      hold && isSameMark(hold.savedMark, markContent(event)) ? null : event,
     // A return is judged by the lines that it was held by.
     ledgerAfter: ({isSaved, isHeld}) =>
       isSaved && !isHeld ? withLines(ledger, event.lines) : ledger,

@@ -4,12 +4,10 @@ import {CREATE_ENTRY_TABLES, ENTRY_TABLES} from './Schema';
 import {statementsOf} from './Sql';
 import {readLastSlot, skipSlots} from './Texts';
 
-export const ERASE_BATCH = 200;
-
 /** Deletes one batch of the entries that pass a filter. Resolves to how many. */
-export const eraseBatch = (history, filter) =>
+export const eraseBatch = (history, filter, limit) =>
   history.inTurn(async () => {
-    const seqs = await readSeqs(history, filter, ERASE_BATCH);
+    const seqs = await readSeqs(history, filter, limit);
     await history.transact([deleteRows(seqs)]);
     return seqs.length;
   });

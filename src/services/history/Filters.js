@@ -102,15 +102,13 @@ const source = (table, clauses) => {
   return {sql: `FROM ${table} WHERE ${sql}`, values};
 };
 
-const bitCount = bits => (bits >>> 0).toString(2).replace(/0/g, '').length;
 const asPattern = term => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
 // Cheapest and most telling first: the bits, then the text, then the entry.
 const timelineRun = (filter, terms, slice) => {
-  const bitClauses = signatureOf(terms.join(' '))
-    .map((bits, i) => clause(`${BIT_COLUMNS[i]} & ? = ?`, bits, bits))
-    .filter(({values}) => values[0] !== 0)
-    .sort((a, b) => bitCount(b.values[0]) - bitCount(a.values[0]));
+  const bitClauses = signatureOf(terms.join(' ')).map(
+    (bits, i) => bits !== 0 && clause(`${BIT_COLUMNS[i]} & ${bits} = ${bits}`),
+  );
   const inText = allOf(
     terms.map(term =>
       clause("IFNULL(folded, words) LIKE ? ESCAPE '\\'", asPattern(term)),

@@ -1,17 +1,22 @@
-import {contentOf, toEntry} from '../../rules/Entries';
+import {hide} from '../../rules/Decision';
+import {toEntry} from '../../rules/Entries';
 import {readEvent} from '../../rules/Events';
-import {markOf} from '../../rules/Hashes';
-import {newHold} from '../../rules/Holds';
+import {markContent, newHold} from '../../rules/Holds';
 import {STORED_REASONS, unpackFlags} from './Rows';
 import {putHolds} from './StoredHolds';
 
 // How to read a history that was stored in format 1.
 
-const fromOldRow = ({content, flags, reason, ...row}, readUntil) => {
-  const [title, text, bigText, subText, lines, messages] = JSON.parse(content);
+const fromOldRow = (row, readUntil) => {
+  const {seq, postedAt, hiddenAt, returnsAt, repeatCount} = row;
+  const [title, text, bigText, subText, lines, messages] = JSON.parse(
+    row.content,
+  );
   const event = readEvent({
-    ...row,
     key: row.notificationKey,
+    packageName: row.packageName,
+    appLabel: row.appLabel,
+    groupKey: row.groupKey,
     postedAt: row.lastPostedAt,
     title,
     text,
@@ -20,20 +25,17 @@ const fromOldRow = ({content, flags, reason, ...row}, readUntil) => {
     lines,
     messages,
   });
-  const cause = {
-    kind: STORED_REASONS[reason],
-    id: row.ruleId,
-    label: row.reasonDetail,
-  };
-  const {seq, postedAt, hiddenAt, returnsAt, repeatCount} = row;
-  return {
-    ...toEntry(event, cause, {now: hiddenAt, hiddenAt, returnsAt}),
-    ...unpackFlags(flags),
-    seq,
-    postedAt,
-    repeatCount,
-    isUnread: hiddenAt > (readUntil[cause.kind] ?? 0),
-  };
+  const {cause} = hide(
+    STORED_REASONS[row.reason],
+    row.ruleId,
+    row.reasonDetail,
+  );
+  const isUnread = hiddenAt > (readUntil[cause.kind] ?? 0);
+  return Object.assign(
+    toEntry(event, cause, {now: hiddenAt, hiddenAt, returnsAt}),
+    unpackFlags(row.flags),
+    {seq, postedAt, repeatCount, isUnread},
+  );
 };
 
 // An entry kept its `returnsAt` for as long as its notification was snoozed.
@@ -45,7 +47,7 @@ const holdOf = entry => [
       heldAt: entry.hiddenAt,
       heldUntil: entry.returnsAt,
       isPromised: !entry.isOngoing,
-      savedMark: markOf(contentOf(entry)),
+      savedMark: markContent(entry),
     },
   ),
 ];

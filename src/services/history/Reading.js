@@ -3,7 +3,7 @@ import {searchTerms} from '../../rules/Search';
 import {runsOf} from './Filters';
 import {queryEntries} from './Rows';
 
-export const SEARCH_SLICE = 20000;
+export const SEARCH_SLICE = 200000;
 
 // Rows are added roughly in time order, so seq finds where a slice should end.
 const NEXT_EDGE = `SELECT seq, listedAt FROM entries

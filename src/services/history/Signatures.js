@@ -1,11 +1,13 @@
 import {mix} from '../../rules/Hashes';
 
-const PAIR_WORDS = 5;
-const TRIPLE_WORDS = 5;
+// A column takes two halves, which SQLite keeps in six bytes.
+const HALF = 23;
+const HALVES = 6;
 const SPACE = 32;
 
+/** Three of triples, three of pairs and one of characters: the most telling first. */
 export const BIT_COLUMNS = Array.from(
-  {length: 1 + PAIR_WORDS + TRIPLE_WORDS},
+  {length: HALVES + 1},
   (_, i) => `bits${i}`,
 );
 
@@ -15,7 +17,12 @@ export const BIT_COLUMNS = Array.from(
  * rules out most rows unread. Unlike a full-text index, it leaves no words behind.
  */
 export const signatureOf = text => {
-  const words = new Array(BIT_COLUMNS.length).fill(0);
+  const halves = new Array(2 * HALVES).fill(0);
+  const setBit = (first, hash) => {
+    const bit = (hash >>> 14) % (HALVES * HALF);
+    halves[first + (bit % HALVES)] |= 1 << (bit / HALVES);
+  };
+  let characters = 0;
   let last = 0;
   let lastPair = 0;
   for (let i = 0; i < text.length; i += 1) {
@@ -26,17 +33,17 @@ export const signatureOf = text => {
       continue;
     }
     // A to Z have a bit each, so that digits and signs cannot pass for them.
-    words[0] |= 1 << (code > 64 ? code : 27 + (code % 6));
+    characters |= 1 << (code > 64 ? code : 27 + (code % 6));
     if (lastPair !== 0) {
-      const bit = (mix(lastPair ^ code) >>> 16) % (TRIPLE_WORDS * 32);
-      words[1 + PAIR_WORDS + (bit >> 5)] |= 1 << bit;
+      setBit(0, mix(lastPair ^ code) >>> 2);
     }
     if (last !== 0) {
       lastPair = mix((last << 16) | code) >>> 2;
-      const bit = (lastPair >>> 14) % (PAIR_WORDS * 32);
-      words[1 + (bit >> 5)] |= 1 << bit;
+      setBit(HALVES, lastPair);
     }
     last = code;
   }
-  return words;
+  return BIT_COLUMNS.map((_, i) =>
+    i < HALVES ? halves[2 * i] * 2 ** HALF + halves[2 * i + 1] : characters,
+  );
 };

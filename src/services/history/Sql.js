@@ -1,6 +1,9 @@
 /** Rows a statement: within SQLite's 999 values, and brief enough to wait for. */
 export const BATCH_SIZE = 500;
 
+/** Rows a step of routine clean-up, which a post may have to wait for. */
+export const STEP_SIZE = 100;
+
 export const slotsFor = values => values.map(() => '?').join();
 
 /** A statement for `transact` that runs once, with these values. */

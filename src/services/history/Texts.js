@@ -1,5 +1,5 @@
 import {foldForSearch} from '../../rules/Search';
-import {BATCH_SIZE, once} from './Sql';
+import {once, STEP_SIZE} from './Sql';
 
 // Secure delete wipes a deleted row, but not the stale copies that SQLite can
 // leave when it shifts rows between pages. It shifts none in a table that is
@@ -41,7 +41,7 @@ export const packTexts = (entry, key) => {
     entry.messages.map(each => [
       place(each.sender),
       place(each.text),
-      each.sentAt,
+      each.sentAt && entry.listedAt - each.sentAt,
     ]),
     entry.earlierTexts.map(place),
     key,
@@ -55,7 +55,7 @@ export const packTexts = (entry, key) => {
   };
 };
 
-export const unpackTexts = ({words, shape}) => {
+export const unpackTexts = ({words, shape, listedAt}) => {
   const texts = [null, ...words.split(SEPARATOR)];
   const at = place => texts[place];
   const [label, chat, title, text, big, sub, lines, messages, earlier, key] =
@@ -69,10 +69,10 @@ export const unpackTexts = ({words, shape}) => {
     bigText: at(big),
     subText: at(sub),
     lines: lines.map(at),
-    messages: messages.map(([sender, said, sentAt]) => ({
+    messages: messages.map(([sender, said, age]) => ({
       sender: at(sender),
       text: at(said),
-      sentAt,
+      sentAt: age === null ? null : listedAt - age,
     })),
     earlierTexts: earlier.map(at),
   };
@@ -93,7 +93,7 @@ export const readLastSlot = async history =>
 export const dropBlanks = async history => {
   const oldest = await history.query(
     `SELECT slot, words IS NULL AS isBlank FROM texts
-      ORDER BY slot LIMIT ${BATCH_SIZE + MARGIN}`,
+      ORDER BY slot LIMIT ${STEP_SIZE + MARGIN}`,
   );
   const firstText = oldest.findIndex(row => !row.isBlank);
   const spare = (firstText === -1 ? oldest.length : firstText) - MARGIN;
@@ -102,5 +102,5 @@ export const dropBlanks = async history => {
       once('DELETE FROM texts WHERE slot < ?', oldest[spare].slot),
     ]);
   }
-  return spare === BATCH_SIZE;
+  return spare === STEP_SIZE;
 };

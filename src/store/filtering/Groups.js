@@ -36,7 +36,6 @@ const retelling = (post, children) => {
     news: {
       unsaved: leftoverOf(fresh, children),
       isStale: fresh.lines.length === 0,
-      postMark: post.news.postMark,
       ledgerAfter: ({isSaved}) =>
         isSaved ? withLines(ledger, event.lines) : ledger,
     },

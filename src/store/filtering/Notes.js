@@ -22,8 +22,11 @@ export const noteSources =
   (dispatch, getState, {memory}) => {
     const seen = selectSeenApps(getState());
     events.forEach(event => {
+      if (event.isGroupSummary) {
+        return;
+      }
       const id = `${threadOf(event)}\n${event.channelId}`;
-      if (!memory.parts.has(id) && !event.isGroupSummary) {
+      if (!memory.parts.has(id)) {
         remember(memory.parts, id, partsOf(event));
       }
     });

@@ -2,7 +2,7 @@ import {DAY, SHORT_SNOOZE} from '../../Constants';
 import {toEntry} from '../../rules/Entries';
 import {isChild, isPersistent} from '../../rules/Events';
 import {canSnooze} from '../../rules/Holding';
-import {newHold} from '../../rules/Holds';
+import {markContent, newHold} from '../../rules/Holds';
 import {datedNow} from '../../rules/Trust';
 import {awaitSummary, noteChild} from './Plan';
 
@@ -108,7 +108,11 @@ const saveAndTake = (plan, post, verdict) => {
     plan,
     post,
     verdict,
-    returnsAt && {heldUntil: returnsAt, isPromised, savedMark: news.postMark},
+    returnsAt && {
+      heldUntil: returnsAt,
+      isPromised,
+      savedMark: markContent(event),
+    },
   );
 };
 

@@ -1,5 +1,5 @@
 import {SUMMARY_WAIT} from '../../Constants';
-import {groupOf, isChat, threadOf} from '../../rules/Events';
+import {groupOf, isChat, textsOf, threadOf} from '../../rules/Events';
 import {judge} from '../../rules/Holding';
 import {EMPTY_LEDGER} from '../../rules/Ledgers';
 import {readNews} from '../../rules/News';
@@ -77,6 +77,8 @@ export const noteChild = ({drafts: {groups}}, event, verdict) => {
     isAsked,
     children: children
       .slice(1 - REMEMBERED_CHILDREN)
-      .concat(describeChild(event, verdict, isChat(event) ? [] : undefined)),
+      .concat(
+        describeChild(event, verdict, isChat(event) ? [] : textsOf(event)),
+      ),
   });
 };

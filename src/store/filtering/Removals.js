@@ -9,12 +9,19 @@ const REPORT_TIME = 5 * SECOND;
 
 // The owner and other listeners remove posts for the same reasons, so a removal
 // is Feltbell's only if it follows a request, and the post was there by its end.
-const findRequest = ({event, reason, at}, requests) =>
-  reason !== REMOVAL.OTHER &&
-  [requests.get(event.key), requests.get(groupOf(event))].find(
-    request =>
-      event.postedAt <= request?.doneAt && at <= request.doneAt + REPORT_TIME,
+const findRequest = ({event, reason, at}, requests) => {
+  const madeFor = id => {
+    const request = requests.get(id);
+    return (
+      event.postedAt <= request?.doneAt &&
+      at <= request.doneAt + REPORT_TIME &&
+      request
+    );
+  };
+  return (
+    reason !== REMOVAL.OTHER && (madeFor(event.key) || madeFor(groupOf(event)))
   );
+};
 
 const planGone = ({drafts: {holds, showing}}, key, reason) => {
   const hold = holds.get(key);

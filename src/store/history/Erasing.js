@@ -1,13 +1,9 @@
 import {LOG} from '../../Constants';
 import Refusal from '../../rules/Refusal';
-import {
-  ERASE_BATCH,
-  eraseAll,
-  eraseBatch,
-  shrinkFile,
-} from '../../services/history/Erasing';
+import {eraseAll, eraseBatch, shrinkFile} from '../../services/history/Erasing';
 import {countEntries} from '../../services/history/Reading';
 import {restoreEntry, reviseEntry} from '../../services/history/Saving';
+import {BATCH_SIZE} from '../../services/history/Sql';
 import {attempt} from '../Diagnostics';
 import {requireUnlock} from '../phone/Lock';
 import {refusingFailure} from '../saved/Editing';
@@ -63,12 +59,12 @@ const eraseMatching = (filter, describeRest) => {
     try {
       let erased;
       do {
-        erased = await eraseBatch(history, filter);
+        erased = await eraseBatch(history, filter, BATCH_SIZE);
         count += erased;
         if (count < total) {
           dispatch(historyErased(count / total));
         }
-      } while (erased === ERASE_BATCH);
+      } while (erased === BATCH_SIZE);
     } finally {
       dispatch(historyWorkEnded());
     }

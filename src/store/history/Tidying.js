@@ -1,9 +1,9 @@
 import {LOG} from '../../Constants';
 import {keptFrom} from '../../rules/Retention';
 import {datedNow} from '../../rules/Trust';
-import {ERASE_BATCH, eraseBatch} from '../../services/history/Erasing';
+import {eraseBatch} from '../../services/history/Erasing';
 import {pullBack, tryWriting} from '../../services/history/Saving';
-import {wipeLog} from '../../services/history/Sql';
+import {STEP_SIZE, wipeLog} from '../../services/history/Sql';
 import {forgetSilent} from '../../services/history/StoredLedgers';
 import {dropBlanks} from '../../services/history/Texts';
 import {attempt} from '../Diagnostics';
@@ -34,7 +34,7 @@ const eraseExpired = async (dispatch, getState, {history}) => {
   );
   return (
     hiddenBefore !== null &&
-    (await eraseBatch(history, {hiddenBefore})) === ERASE_BATCH
+    (await eraseBatch(history, {hiddenBefore}, STEP_SIZE)) === STEP_SIZE
   );
 };
 

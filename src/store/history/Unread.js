@@ -43,7 +43,7 @@ export const markAllRead = filter =>
         ...filter,
         isUnread: true,
       };
-      const next = () => dispatch(loadSeqs(unread, BATCH_SIZE));
+      const next = () => readSeqs(history, unread, BATCH_SIZE);
       // The screens hear at once of the first batch, which is what they show.
       await dispatch(markSeqs(await next()));
       for (let seqs = await next(); seqs.length > 0; seqs = await next()) {
