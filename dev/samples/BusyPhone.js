@@ -86,8 +86,13 @@ export const createBusyPhone = ({
     return add(chat, {
       sender: pick(chat.senders),
       text: text ?? rewrite(chat.lines[chat.line]),
-      // Many apps give whole seconds.
-      sentAt: now - (now % SECOND),
+      // Many apps give whole seconds. Those of one second are kept apart.
+      sentAt: Math.max(
+        now - (now % SECOND),
+        chat.messages.at(-1)?.sentAt < now + SECOND
+          ? chat.messages.at(-1).sentAt + 1
+          : 0,
+      ),
       isOwn: false,
     });
   };
