@@ -6,6 +6,7 @@ test('two taps quiet one chat from what is showing, and family gets through', as
 }) => {
   await phone.press('40 messages');
   await phone.say('Family', 'Did you see Year 4 parents?');
+  await phone.press('Next message');
   await phone.press('Promotion');
   await expect(app.showing).toHaveText([/Year 4 parents/, /Family/, /Trolley/]);
   await app.press(app.showing.first());

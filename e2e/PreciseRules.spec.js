@@ -10,7 +10,7 @@ test('an always-allow word gets a sender through Focus', async ({
   await phone.press(/^Focus tile/);
   await phone.say('Year 4 parents', 'School closes early');
   await phone.press('Chat message');
-  await expect(phone.shade).toHaveText([/Year 4 parents/]);
+  await expect(phone.shade).toHaveText([/new messages/, /Year 4 parents/]);
 });
 
 test('a keyword is edited to a whole word in one app', async ({app, phone}) => {
@@ -128,13 +128,10 @@ test('the tester and the keyword preview say what would happen', async ({
   await expect(app.text('It would show')).toBeVisible();
   await app.tap('Back');
   await app.tap('Back');
-  await phone.post('Natter', 'About that INVOICE');
+  await phone.post('Natter', 'About that GIFT');
   await app.openFromSettings('Manage keywords');
-  await app.type('Word or phrase', 'invoice');
-  await expect(app.hits).toContainText([
-    'INVOICE',
-    ...Array(5).fill(/invoice/i),
-  ]);
+  await app.type('Word or phrase', 'gift');
+  await expect(app.hits).toHaveText(['GIFT', ...Array(5).fill('gift')]);
 });
 
 test('a mistake is fixed from History', async ({app, phone}) => {

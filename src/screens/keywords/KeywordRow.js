@@ -5,15 +5,13 @@ import Row from '../../components/Row';
 import Surface from '../../components/Surface';
 import Toggle from '../../components/Toggle';
 import shared from '../../Styles';
-import {joinNotes} from '../../wording/Counts';
 
-const KeywordRow = ({keyword, detail, warning, onEdit, onToggle, onDelete}) => (
+const KeywordRow = ({keyword, notes, onEdit, onToggle, onDelete}) => (
   <Surface style={styles.row}>
     <Row
-      aria-label={`Edit ${keyword.text}, ${joinNotes(detail, warning)}`}
+      aria-label={`Edit ${keyword.text}, ${notes}`}
       title={keyword.text}
-      overline={detail}
-      detail={warning}
+      detail={notes}
       onPress={() => onEdit(keyword)}
       style={shared.fill}
     />

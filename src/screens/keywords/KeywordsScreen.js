@@ -34,15 +34,20 @@ const KeywordsScreen = ({navigation}) => {
     [act],
   );
 
+  // That no word hides a Priority app's notifications goes without saying.
+  const warnOf = keyword =>
+    describeIdle(
+      overruling(keyword).filter(
+        app => keyword.packages || (allows(keyword) && app.mode === MODE.BLOCK),
+      ),
+    );
+
   const renderKeyword = ({item}) => (
     <KeywordRow
       keyword={item}
-      detail={describeKeyword(item, apps)}
-      warning={describeIdle(
-        overruling(item).filter(
-          app => item.packages || (allows(item) && app.mode === MODE.BLOCK),
-        ),
-      )}
+      notes={[describeKeyword(item, apps), warnOf(item)]
+        .filter(Boolean)
+        .join('\n')}
       onEdit={edit}
       onToggle={toggle}
       onDelete={remove}
