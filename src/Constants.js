@@ -107,6 +107,13 @@ export const LOG = {
   SCREEN_FAILED: 'screenFailed',
 };
 
+/** Work on History that can take long enough to need a progress bar. */
+export const WORK = {
+  COPYING: 'copying',
+  ERASING: 'erasing',
+  MARKING: 'marking',
+};
+
 /** What Home tells of until it is dismissed. */
 export const INCIDENT = {
   HISTORY_DAMAGED: 'historyDamaged',

@@ -2,7 +2,7 @@ import Refusal from '../../src/rules/Refusal';
 import {countdownSeconds, isRunning} from '../../src/rules/Sessions';
 import {isDeviceFailure} from '../../src/services/Failures';
 import {loadRecap} from '../../src/store/history/Conversations';
-import {loadEntries} from '../../src/store/history/Queries';
+import {countMatching, loadEntries} from '../../src/store/history/Queries';
 import {loadApps, selectApps} from '../../src/store/phone/Apps';
 import {awaitValues} from '../../src/store/saved/Loading';
 import {selectFocus, selectSchedules} from '../../src/store/Selectors';
@@ -41,6 +41,11 @@ const orElse = (reading, nothing) =>
       : Promise.reject(error),
   );
 
+const countRecap = async phone => {
+  const {filter} = await phone.run(loadRecap(0));
+  return phone.run(countMatching({...filter, isUnread: true}));
+};
+
 /** What the shade and the screens would show. */
 export const look = async (phone, {search, file = []}) => {
   await phone.run(awaitValues());
@@ -52,7 +57,7 @@ export const look = async (phone, {search, file = []}) => {
     apps: selectApps(state).map(app => app.packageName),
     schedules: selectSchedules(state).map(schedule => schedule.name),
     focus: describeFocus(selectFocus(state), phone.clock.now()),
-    recap: (await orElse(phone.run(loadRecap(0)), {count: 0})).count,
+    recap: await orElse(countRecap(phone), 0),
     inFile: findStored(phone, file),
     fileBytes: phone.database.exportFile().length,
   };

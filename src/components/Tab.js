@@ -1,14 +1,20 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
+import {MAX_BADGE_COUNT} from '../Constants';
 import shared from '../Styles';
-import {formatBadge} from '../wording/Counts';
+import {formatCount} from '../wording/Counts';
 import Icon from './Icon';
 import Label from './Label';
 import Surface from './Surface';
 import Touchable from './Touchable';
 
 const Tab = ({name, icon, unreadCount, isSelected, onSelect}) => {
-  const count = unreadCount && formatBadge(unreadCount);
+  const count =
+    unreadCount &&
+    formatCount(
+      Math.min(unreadCount, MAX_BADGE_COUNT),
+      unreadCount > MAX_BADGE_COUNT,
+    );
   return (
     <Touchable
       role="tab"

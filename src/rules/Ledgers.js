@@ -22,7 +22,6 @@ import {isSameMark, markOf} from './Hashes';
 export const EMPTY_LEDGER = {
   items: [],
   postMark: null,
-
   storedAt: 0,
 };
 

@@ -18,7 +18,7 @@ const slice = createSlice({
     unlockedAt: null,
     isInFront: true,
     isPastGate: false,
-    /** Long work on History: `{isErasing, share}`. */
+    /** Long work on History: `{work, share}`. */
     progress: null,
     shadeRevision: 0,
     historyRevision: 0,
@@ -88,11 +88,8 @@ const slice = createSlice({
       state.historyRevision += 1;
       state.historyEdits += 1;
     },
-    historyCopied: (state, {payload: share}) => {
-      state.progress = {isErasing: false, share};
-    },
-    historyErased: (state, {payload: share}) => {
-      state.progress = {isErasing: true, share};
+    historyWorkAdvanced: (state, {payload: {work, share}}) => {
+      state.progress = {work, share};
     },
     historyWorkEnded: state => {
       state.progress = null;
@@ -121,8 +118,7 @@ export const {
   appUninstalled,
   batchFiltered,
   historyEdited,
-  historyCopied,
-  historyErased,
+  historyWorkAdvanced,
   historyWorkEnded,
   clockChanged,
 } = slice.actions;

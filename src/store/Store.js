@@ -1,4 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {WORK} from '../Constants';
 import {connectHistory} from '../services/history/Connection';
 import {createMemory} from '../services/Memory';
 import {createQueue} from '../services/Queue';
@@ -6,7 +7,7 @@ import {FRESH_VALUES} from '../services/values/Shapes';
 import {readValues} from '../services/values/StoredValues';
 import {noteSalvage} from './saved/Incidents';
 import saved from './SavedSlice';
-import status, {historyCopied, historyWorkEnded} from './StatusSlice';
+import status, {historyWorkAdvanced, historyWorkEnded} from './StatusSlice';
 
 /** Builds the store on a Device. Thunks get it, with the services made from it. */
 export const createStore = ({database, ...device}) => {
@@ -15,7 +16,8 @@ export const createStore = ({database, ...device}) => {
       ...FRESH_VALUES,
       ...(await readValues(device.keyValue)).values,
     }),
-    onProgress: share => store.dispatch(historyCopied(share)),
+    onProgress: share =>
+      store.dispatch(historyWorkAdvanced({work: WORK.COPYING, share})),
     onSalvage: count => store.dispatch(noteSalvage(count)),
     onBuilt: () => store.dispatch(historyWorkEnded()),
   });

@@ -1,5 +1,3 @@
-import {MAX_BADGE_COUNT} from '../Constants';
-
 export const formatNumber = new Intl.NumberFormat('en').format;
 
 export const plural = (count, one, many = `${one}s`) =>
@@ -24,7 +22,7 @@ export const listLabels = (items, most) =>
     most,
   );
 
-export const formatBadge = count =>
-  count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+export const formatCount = (count, hasMore) =>
+  `${formatNumber(count)}${hasMore ? '+' : ''}`;
 
 export const joinNotes = (...notes) => notes.filter(Boolean).join(' · ');

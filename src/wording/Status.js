@@ -1,5 +1,5 @@
 import {LISTENER} from '../Constants';
-import {formatNumber, listLabels, listNames} from './Counts';
+import {formatCount, listLabels, listNames} from './Counts';
 
 export const ACCESS = {
   [LISTENER.WORKING]: {
@@ -52,5 +52,5 @@ export const describeQuiet = (spells, until) => {
 
 export const RECAP_TITLE = 'While you were away';
 
-export const describeRecap = ({size}) =>
-  size > 0 ? `${formatNumber(size)} unread` : 'Nothing to catch up on';
+export const describeRecap = ({size, hasMore}) =>
+  size > 0 ? `${formatCount(size, hasMore)} unread` : 'Nothing to catch up on';

@@ -3,6 +3,13 @@ import {useSelector} from 'react-redux';
 import Card from '../../components/Card';
 import Label from '../../components/Label';
 import Meter from '../../components/Meter';
+import {WORK} from '../../Constants';
+
+const TITLES = {
+  [WORK.COPYING]: 'Preparing History…',
+  [WORK.ERASING]: 'Deleting entries…',
+  [WORK.MARKING]: 'Marking as read…',
+};
 
 /** Shown during long work on History. */
 const HistoryProgress = () => {
@@ -10,7 +17,7 @@ const HistoryProgress = () => {
   if (!progress) {
     return null;
   }
-  const title = progress.isErasing ? 'Deleting entries…' : 'Preparing History…';
+  const title = TITLES[progress.work];
   return (
     <Card>
       <Label kind="title">{title}</Label>

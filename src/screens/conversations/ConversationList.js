@@ -24,7 +24,6 @@ const ConversationList = ({header, empty}) => {
       renderItem={({item}) => (
         <ThreadRow
           {...item}
-          isCapped
           color="surface"
           time={formats.recent(item.entry.listedAt)}
         />

@@ -4,12 +4,7 @@ import {View} from 'react-native';
 import Badge from '../../components/Badge';
 import Row from '../../components/Row';
 import {chatIdOf} from '../../rules/Events';
-import {
-  formatBadge,
-  formatNumber,
-  joinNotes,
-  listNames,
-} from '../../wording/Counts';
+import {formatCount, joinNotes, listNames} from '../../wording/Counts';
 import {lastLineOf, nameThread} from '../../wording/Entries';
 import PackageIcon from '../common/PackageIcon';
 
@@ -17,7 +12,7 @@ import PackageIcon from '../common/PackageIcon';
 const ThreadRow = ({
   entry,
   count,
-  isCapped,
+  hasMore,
   senders = [],
   filter,
   time,
@@ -48,11 +43,8 @@ const ThreadRow = ({
       detail={lastLineOf(entry)}
       trailing={
         count > 0 && (
-          <View role="img" aria-label={`${count} unread`}>
-            <Badge
-              tone="teal"
-              label={isCapped ? formatBadge(count) : formatNumber(count)}
-            />
+          <View role="img" aria-label={`${formatCount(count, hasMore)} unread`}>
+            <Badge tone="teal" label={formatCount(count, hasMore)} />
           </View>
         )
       }

@@ -6,6 +6,7 @@ import useAction from '../../hooks/useAction';
 import useQuery from '../../hooks/useQuery';
 import {findNextUnread} from '../../store/history/Conversations';
 import {openEntry} from '../../store/phone/Phone';
+import {selectShadeRevision} from '../../store/Selectors';
 import shared from '../../Styles';
 import {nameThread} from '../../wording/Entries';
 
@@ -16,6 +17,8 @@ const TranscriptActions = ({latest}) => {
   const {thread} = latest;
   const {data: next} = useQuery(
     useMemo(() => findNextUnread(thread), [thread]),
+    null,
+    selectShadeRevision,
   );
   return (
     <ActionBar>

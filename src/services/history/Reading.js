@@ -95,13 +95,14 @@ export const countEntries = async (history, filter) => {
 };
 
 /**
- * For each thread with entries that pass a filter with no search, latest first:
- * their `count`, their `size` in messages, and when the first is listed.
+ * For each thread among the newest `limit` entries that pass a filter with no
+ * search, latest first: their `count`, their `size` in messages, and the first's time.
  */
-export const countByThread = (history, filter) =>
+export const countByThread = (history, filter, limit) =>
   queryRuns(history, runsOf(filter), {
-    columns: 'thread, size, listedAt',
+    columns: `${PLACE}, thread, size`,
     wrap: sql => `SELECT thread, COUNT(*) AS count, SUM(size) AS size,
         MIN(listedAt) AS firstAt
-      FROM (${sql}) GROUP BY thread ORDER BY MAX(listedAt) DESC`,
+      FROM (${sql} ${NEWEST_FIRST} LIMIT ${limit})
+      GROUP BY thread ORDER BY MAX(listedAt) DESC`,
   });

@@ -5,7 +5,7 @@ import {validate} from '../../rules/Validation';
 import {deleteExpired} from '../history/Erasing';
 import {checkScreenLock, requireUnlock} from '../phone/Lock';
 import {editRules, editValues} from '../saved/Editing';
-import {dismissIncident} from '../saved/Incidents';
+import {dismissIncident, selectIncidents} from '../saved/Incidents';
 import {awaitValues} from '../saved/Loading';
 import {selectSettings} from '../Selectors';
 import {historyEdited} from '../StatusSlice';
@@ -29,8 +29,10 @@ export const withSettings = (fields, edit) => async (dispatch, getState) => {
   if (lockHistory !== before.lockHistory) {
     await dispatch(checkScreenLock());
   }
-  if (fields.retention) {
+  if (fields.retention && selectIncidents(getState()).length > 0) {
     await dispatch(dismissIncident(INCIDENT.SETTINGS_LOST));
+  }
+  if (retention !== before.retention) {
     dispatch(historyEdited());
   }
   return deletes ? dispatch(deleteExpired()) : 0;

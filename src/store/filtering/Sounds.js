@@ -2,7 +2,7 @@ import {LOG, SECOND} from '../../Constants';
 import {isPersistent} from '../../rules/Events';
 import {attempt} from '../Diagnostics';
 
-export const SOUND_TIME = 2 * SECOND;
+const SOUND_TIME = 2 * SECOND;
 
 /**
  * Mutes every app for a moment when a plan hides a post, and stops when one is

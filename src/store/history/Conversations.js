@@ -8,6 +8,8 @@ import {readLastSlot} from '../../services/history/Texts';
 import {loadEntries, loadEntry, loadOldest, overKept} from './Queries';
 
 const SENDERS_FROM = 10;
+// So that the recap costs no more however long it goes unread.
+const ROWS_FROM = 2000;
 
 const loadCounts = overKept(countByThread);
 
@@ -34,14 +36,18 @@ const describeThread =
 
 /**
  * "While you were away": its `count` of entries, its `size` in messages, and a
- * row for each of its latest `limit` threads.
+ * row for each of its latest `limit` threads. If it `hasMore`, these figures are
+ * of its newest entries only.
  */
 export const loadRecap =
   limit =>
   async (dispatch, getState, {history}) => {
     const filter = dispatch(recapFilter());
     const upTo = await readLastSlot(history);
-    const threads = await dispatch(loadCounts({...filter, isUnread: true}));
+    const unread = {...filter, isUnread: true};
+    const threads = await dispatch(loadCounts(unread, ROWS_FROM));
+    const count = sumOf(threads, each => each.count);
+    const hasMore = count === ROWS_FROM;
     const rows = await Promise.all(
       threads
         .slice(0, limit)
@@ -49,10 +55,11 @@ export const loadRecap =
     );
     return {
       filter: {...filter, upTo},
-      count: sumOf(threads, each => each.count),
+      count,
       size: sumOf(threads, each => each.size),
+      hasMore,
       threadCount: threads.length,
-      rows: rows.filter(row => row.entry),
+      rows: rows.filter(row => row.entry).map(row => ({...row, hasMore})),
     };
   };
 
@@ -68,7 +75,8 @@ export const loadConversations = limit => async dispatch => {
   );
   return entries.map(entry => ({
     entry,
-    count: counts.get(entry.thread),
+    count: Math.min(counts.get(entry.thread), MAX_BADGE_COUNT),
+    hasMore: counts.get(entry.thread) > MAX_BADGE_COUNT,
     filter: {thread: entry.thread},
   }));
 };

@@ -1,14 +1,14 @@
-import {LOG} from '../../Constants';
+import {LOG, WORK} from '../../Constants';
 import Refusal from '../../rules/Refusal';
 import {eraseAll, eraseBatch, shrinkFile} from '../../services/history/Erasing';
-import {countEntries} from '../../services/history/Reading';
 import {restoreEntry, reviseEntry} from '../../services/history/Saving';
 import {BATCH_SIZE} from '../../services/history/Sql';
 import {attempt} from '../Diagnostics';
 import {requireUnlock} from '../phone/Lock';
 import {refusingFailure} from '../saved/Editing';
 import {selectSettings} from '../Selectors';
-import {historyEdited, historyErased, historyWorkEnded} from '../StatusSlice';
+import {historyEdited} from '../StatusSlice';
+import {inBatches} from './Batches';
 import {expiredUnder, isKept, keptOf} from './Queries';
 import {finishErasing} from './Tidying';
 
@@ -51,25 +51,16 @@ export const deleteEntry = ({seq}) =>
     return undelete(entry, memory.clearings);
   });
 
-/** Erases batch by batch, so that saves get their turn. Resolves to the count. */
+// Resolves to the count.
 const eraseMatching = (filter, describeRest) => {
   let count = 0;
-  const work = async (dispatch, getState, {history}) => {
-    const total = await countEntries(history, filter);
-    try {
-      let erased;
-      do {
-        erased = await eraseBatch(history, filter, BATCH_SIZE);
-        count += erased;
-        if (count < total) {
-          dispatch(historyErased(count / total));
-        }
-      } while (erased === BATCH_SIZE);
-    } finally {
-      dispatch(historyWorkEnded());
-    }
-    return count;
+  const eraseNext = async history => {
+    const erased = await eraseBatch(history, filter, BATCH_SIZE);
+    count += erased;
+    return erased;
   };
+  const work = dispatch =>
+    dispatch(inBatches(WORK.ERASING, filter, eraseNext)).then(() => count);
   return erasing(
     work,
     () =>

@@ -6,7 +6,7 @@ import {noteValues} from './Writing';
 
 export const selectIncidents = state => selectMarks(state).incidents;
 
-export const withoutIncident = (marks, type) => ({
+const withoutIncident = (marks, type) => ({
   ...marks,
   incidents: marks.incidents.filter(incident => incident.type !== type),
 });
