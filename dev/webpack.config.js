@@ -54,6 +54,8 @@ module.exports = (env, {mode = 'development'}) => ({
       message: /Can't resolve|was not found in/,
     },
   ],
+  // The minifier gives a local of ui-lib's radio button the name of an import.
+  optimization: {minimize: false},
   performance: false,
   stats: 'minimal',
   devServer: {
