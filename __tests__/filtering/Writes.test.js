@@ -1,5 +1,7 @@
 import {DAY} from '../../src/Constants';
-import {STEP_SIZE} from '../../src/services/history/Sql';
+import {SEARCH_SLICE} from '../../src/services/history/Reading';
+import {BATCH_SIZE, STEP_SIZE} from '../../src/services/history/Sql';
+import {skipSlots} from '../../src/services/history/Texts';
 import {previewKeyword} from '../../src/store/edits/Previews';
 import {expireSessions} from '../../src/store/edits/Sessions';
 import {changeSettings} from '../../src/store/edits/Settings';
@@ -87,15 +89,15 @@ test('a keyword preview finds what would match, and stores nothing', async () =>
 });
 
 test('neither a long search nor a long purge holds up hiding', async () => {
-  const flood = day => [
-    after(day * DAY),
-    {...post(`${day}.{n}`, 'Old'), times: 21000},
-  ];
-  const phone = await story([
-    BLOCK_CHAT,
-    ...[0, 1, 2].flatMap(flood),
-    after(20 * DAY),
-  ]);
+  const phone = await story([BLOCK_CHAT]);
+  for (let day = 0; day < 8; day += 1) {
+    phone.database.transact([skipSlots(day * SEARCH_SLICE)]);
+    await phone.play(after(day * DAY), {
+      ...post(`${day}.{n}`, 'Old'),
+      times: BATCH_SIZE,
+    });
+  }
+  await phone.play(after(20 * DAY));
   // One statement at a time, as on the database's thread.
   phone.faults.before = call =>
     call.startsWith('database.') && new Promise(resolve => setTimeout(resolve));
