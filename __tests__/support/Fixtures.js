@@ -13,6 +13,8 @@ export const readFixtureValues = format =>
   JSON.parse(read(`format-${format}.json`));
 export const readFixtureFile = format =>
   new Uint8Array(read(`format-${format}.sqlite`));
+export const readFixtureRules = version =>
+  String(read(`rules-${version}.json`));
 
 /** The format 1 sample, with copies of its first entry up to this count. */
 export const enlargeFormat1 = async (count, textOf = n => `Copy ${n}`) => {
