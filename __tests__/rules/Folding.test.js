@@ -118,5 +118,12 @@ describe('highlights', () => {
       '…and then your invoice at last',
     );
     expect(line(searchMatcher(''))).toBe('Two new');
+    Object.assign(entry, {
+      title: 'Crew',
+      messages: [{sender: 'Sam', text: entry.lines[1]}],
+    });
+    expect(line(searchMatcher('invoice'))).toBe(
+      'Sam: …and then your invoice at last',
+    );
   });
 });

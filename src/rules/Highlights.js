@@ -1,4 +1,4 @@
-import {isChat, messageLine} from './Events';
+import {isChat} from './Events';
 import {foldFragment, foldText} from './Folding';
 import {compileKeywords, indexOfTerm} from './Keywords';
 import {nameChat} from './Parts';
@@ -90,25 +90,22 @@ export const startNearHit = ([first, ...rest], length = LEAD_IN) => {
   return [{text: `…${leadIn}`, isHit: false}, ...rest];
 };
 
-/** The one line that stands for an entry in a list: the matching one, if any. */
+/**
+ * The one line that stands for an entry in a list: the matching one, if any.
+ * A message begins with its sender, unless that is the chat's name.
+ */
 export const excerpt = (item, matcher) => {
   const {text, bigText, subText, lines, messages, earlierTexts = []} = item;
   const name = isChat(item) ? nameChat(item) : null;
-  const chat = messages
-    .map(message =>
-      message.sender === name ? message.text : messageLine(message),
-    )
-    .reverse();
+  const mark = line => {
+    const parts = highlight((line ?? '').replace(/\s+/g, ' '), matcher);
+    return hasHit(parts) ? startNearHit(parts) : parts;
+  };
+  const senderOf = ({sender, text: said}) =>
+    sender && sender !== name ? mark(said ? `${sender}: ` : sender) : [];
   const candidates = [
-    ...chat,
-    text,
-    bigText,
-    ...lines,
-    subText,
-    ...earlierTexts,
-  ]
-    .filter(Boolean)
-    .map(line => highlight(line.replace(/\s+/g, ' '), matcher));
-  const matching = candidates.find(hasHit);
-  return matching ? startNearHit(matching) : (candidates[0] ?? []);
+    ...messages.map(each => [...senderOf(each), ...mark(each.text)]).reverse(),
+    ...[text, bigText, ...lines, subText, ...earlierTexts].map(mark),
+  ].filter(parts => parts.length > 0);
+  return candidates.find(hasHit) ?? candidates[0] ?? [];
 };
