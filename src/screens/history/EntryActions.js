@@ -4,9 +4,10 @@ import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
 import useAction from '../../hooks/useAction';
 import useDeleteEntry from '../../hooks/useDeleteEntry';
-import {copyText, openEntry} from '../../store/phone/Phone';
+import {copyText} from '../../store/phone/Phone';
 import shared from '../../Styles';
 import {toPlainText} from '../../wording/Entries';
+import OpenButton from '../common/OpenButton';
 
 const EntryActions = ({entry}) => {
   const act = useAction();
@@ -20,13 +21,7 @@ const EntryActions = ({entry}) => {
     (await deleteEntry(entry)) && navigation.isFocused() && navigation.goBack();
   return (
     <ActionBar>
-      <Button
-        tone="primary"
-        icon="open-in-new"
-        label="Open"
-        onPress={() => act(openEntry(entry))}
-        style={shared.grow}
-      />
+      <OpenButton entry={entry} />
       <Button
         tone="soft"
         icon="content-copy"
