@@ -2,7 +2,13 @@ import React, {useState} from 'react';
 import {createBusyPhone} from '../samples/BusyPhone';
 import {Buttons, Card, Labelled} from './Controls';
 
-const busy = createBusyPhone({seed: 'panel', startsWith: 0});
+// The sample lines come round again, so a number tells them from doubles.
+let count = 0;
+const busy = createBusyPhone({
+  seed: 'panel',
+  startsWith: 0,
+  rewrite: text => `${text} (${(count += 1)})`,
+});
 
 const ChatCard = ({play}) => {
   const [index, setIndex] = useState(0);
