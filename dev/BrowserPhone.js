@@ -59,9 +59,10 @@ export const startBrowserPhone = async () => {
 
   let timer;
   let hasNewRows = false;
-  let isReplaced = false;
+  let isSaving = true;
+  const stopSaving = () => (isSaving = false);
   const save = () => {
-    if (!isReplaced) {
+    if (isSaving) {
       disk.setMany([
         ['phone', state],
         ...(hasNewRows ? [['history', database.exportFile()]] : []),
@@ -83,7 +84,7 @@ export const startBrowserPhone = async () => {
 
   /** Stores another phone, or else none, for the next load of the page. */
   const replace = async (next = {values: {}}) => {
-    isReplaced = true;
+    stopSaving();
     await disk.setMany([
       ['phone', next.state],
       ['history', next.file],
@@ -92,5 +93,5 @@ export const startBrowserPhone = async () => {
     await AsyncStorage.setMany(next.values);
   };
 
-  return {...phone, prompt, saveSoon, replace};
+  return {...phone, prompt, saveSoon, stopSaving, replace};
 };
