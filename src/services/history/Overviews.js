@@ -8,23 +8,23 @@ const newestIn = isUnread => `(SELECT seq FROM entries
   WHERE thread = threads.thread AND isUnread = ${isUnread} AND ${KEPT}
   ${NEWEST_FIRST} LIMIT 1)`;
 
-const latestOfThreads = which => `SELECT (
-    SELECT seq FROM entries WHERE seq IN (${newestIn(0)}, ${newestIn(1)})
+const latestOfThreads = (which, isUnread) => `SELECT (
+    SELECT seq FROM entries WHERE seq IN (${(isUnread ? [1] : [0, 1]).map(newestIn)})
     ${NEWEST_FIRST} LIMIT 1
   ) AS seq
   FROM (SELECT DISTINCT thread FROM origins WHERE ${which}) AS threads`;
 
-/** The latest entry of each of the `limit` latest threads, of one app or of all. */
+/** The latest entry, or unread one, of each of the `limit` latest threads, of one app or of all. */
 export const readThreads = async (
   history,
-  {packageName, hiddenFrom},
+  {packageName, isUnread, hiddenFrom},
   limit,
 ) => {
   const which = packageName ? `app = ${appIdOf(packageName)}` : '1';
   return queryEntries(
     history,
     `SELECT seq FROM entries
-      WHERE seq IN (${latestOfThreads(which)}) ${NEWEST_FIRST} LIMIT ?2`,
+      WHERE seq IN (${latestOfThreads(which, isUnread)}) ${NEWEST_FIRST} LIMIT ?2`,
     [hiddenFrom ?? 0, limit],
   );
 };

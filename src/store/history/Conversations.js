@@ -12,6 +12,7 @@ const SENDERS_FROM = 10;
 const ROWS_FROM = 2000;
 
 const loadCounts = overKept(countByThread);
+const loadThreads = overKept(readThreads);
 
 /** The filter for what the recap covers, read or not. */
 const recapFilter =
@@ -65,7 +66,7 @@ export const loadRecap =
 
 /** A row for each of the latest `limit` threads, with its unread `count`. */
 export const loadConversations = limit => async dispatch => {
-  const entries = await dispatch(overKept(readThreads)({}, limit));
+  const entries = await dispatch(loadThreads({}, limit));
   const counts = await dispatch(
     overKept(countUnreadIn)(
       {},
@@ -81,11 +82,11 @@ export const loadConversations = limit => async dispatch => {
   }));
 };
 
-/** The latest other chat with something unread, as its last entry; null if none. */
+/** The latest unread entry of another chat; null if there is none. */
 export const findNextUnread = thread => async dispatch =>
-  (await dispatch(loadConversations(4 * PAGE_SIZE))).find(
-    ({entry, count}) => count > 0 && entry.thread !== thread && chatIdOf(entry),
-  )?.entry ?? null;
+  (await dispatch(loadThreads({isUnread: true}, 4 * PAGE_SIZE))).find(
+    entry => entry.thread !== thread && chatIdOf(entry),
+  ) ?? null;
 
 /** The entry that a transcript opens at: this one, the first unread, or the last. */
 export const findOpening = (thread, seq) => async dispatch =>
