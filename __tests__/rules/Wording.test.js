@@ -1,7 +1,7 @@
 import {WEEKDAYS, WEEKEND} from '../../src/Constants';
 import {nameChat} from '../../src/rules/Parts';
 import {quietWeek} from '../../src/rules/QuietWeek';
-import {bodyOf} from '../../src/wording/Entries';
+import {bodyOf, lastLineOf, nameEntry} from '../../src/wording/Entries';
 import {createEvent} from '../../test/PhoneState';
 
 test.each([
@@ -24,6 +24,13 @@ test.each([
   expect(nameChat(createEvent({title, messages: [{sender: 'Sam'}]}))).toBe(
     name,
   );
+});
+
+test('a group’s last line has its sender and its text', () => {
+  const messages = [{sender: 'Sam', text: 'The coach is running late'}];
+  const entry = createEvent({key: 'a', title: 'Campers', messages});
+  expect(lastLineOf(entry)).toBe('Sam: The coach is running late');
+  expect(nameEntry(entry)).toBe('Sam: The coach is runnin…');
 });
 
 test('the quiet week shows the Monday morning that evenings and weekends leave open', () => {

@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {deleteEntry} from '../store/history/Erasing';
+import {nameEntry} from '../wording/Entries';
 import useAction from './useAction';
 
 /** Deletes a history entry at once; only the snackbar's Undo still holds it. */
@@ -8,7 +9,7 @@ const useDeleteEntry = () => {
   return useCallback(
     entry =>
       act(deleteEntry(entry), {
-        toNotice: undo => ({text: 'Entry deleted', undo}),
+        toNotice: undo => ({text: `“${nameEntry(entry)}” deleted`, undo}),
       }),
     [act],
   );

@@ -31,7 +31,21 @@ export const nameThread = entry =>
   chatIdOf(entry) ? nameChat(entry) : entry.appLabel;
 
 export const lastLineOf = entry =>
-  joinNotes(!chatIdOf(entry) && entry.title, excerpt(entry)[0]?.text);
+  joinNotes(
+    !chatIdOf(entry) && entry.title,
+    excerpt(entry)
+      .map(part => part.text)
+      .join(''),
+  );
+
+const NAME_LENGTH = 24;
+
+/** A few words that tell an entry from its neighbours. */
+export const nameEntry = entry => {
+  const letters = Array.from(lastLineOf(entry) || entry.appLabel);
+  const start = letters.slice(0, NAME_LENGTH).join('').trim();
+  return letters.length > NAME_LENGTH ? `${start}…` : start;
+};
 
 const OLDEST_CREDIBLE = 365 * DAY;
 
