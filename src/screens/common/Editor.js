@@ -8,7 +8,7 @@ import DiscardGuard from './DiscardGuard';
 import Screen from './Screen';
 
 /** A screen around a `useDraft` form, which closes once that is saved or deleted. */
-const Editor = ({title, form, onDelete, children}) => {
+const Editor = ({form, onDelete, children, ...screen}) => {
   const navigation = useNavigation();
   const [isDone, setIsDone] = useState(false);
   const save = async () => (await form.submit()) && setIsDone(true);
@@ -21,7 +21,7 @@ const Editor = ({title, form, onDelete, children}) => {
 
   return (
     <Screen
-      title={title}
+      {...screen}
       actions={
         <>
           {onDelete && (

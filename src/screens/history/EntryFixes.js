@@ -31,6 +31,7 @@ const EntryFixes = ({entry}) => {
     });
   const allowWord = () =>
     navigation.navigate('KeywordEditor', {
+      isPrivate: true,
       keyword: {
         text: suggestWord(entry),
         action: ACTION.ALLOW,

@@ -19,7 +19,7 @@ import KeywordPreview from './KeywordPreview';
 const KINDS = optionsOf(ACTIONS);
 
 const KeywordEditorScreen = ({route}) => {
-  const {keyword} = route.params;
+  const {keyword, isPrivate} = route.params;
   const form = useDraft(newKeyword(keyword), saveKeyword, () => ({
     text: `“${form.draft.text.trim()}” saved`,
   }));
@@ -30,6 +30,7 @@ const KeywordEditorScreen = ({route}) => {
   return (
     <Editor
       title={draft.id ? 'Edit keyword' : 'New keyword'}
+      isPrivate={isPrivate}
       onDelete={draft.id && (() => remove(keyword))}
       form={{...form, isChanged: form.isChanged || isUnsaved}}>
       <KeywordField form={form} />
