@@ -166,6 +166,17 @@ test('the example in the docs is accepted', async () => {
   ]);
 });
 
+test('a part with no label is named by its id', async () => {
+  const parts = [
+    {packageName: 'app.chat', kind: 'chat', id: 'crew', mode: 'block'},
+  ];
+  const {rules} = await pick(
+    source,
+    JSON.stringify({...JSON.parse(exported), parts}),
+  );
+  expect(rules.parts).toMatchObject([{label: 'crew'}]);
+});
+
 test('a photo is refused without being quoted', async () => {
   await expect(pick(source, '\ufffd\ufffdJFIF\u0000')).rejects.toThrow(
     /^This is not a Feltbell rules file: it is not valid JSON in UTF-8\.$/,

@@ -156,6 +156,10 @@ export const readRulesFile = text => {
   checkIds(output);
   checkScheduleLinks(output);
   checkDuplicateWords(output);
-  const {settings, appRules, parts, schedules, keywords} = output;
+  const {settings, appRules, schedules, keywords} = output;
+  const parts = output.parts.map(part => ({
+    ...part,
+    label: part.label || part.id,
+  }));
   return {settings, appRules, parts, schedules, keywords};
 };

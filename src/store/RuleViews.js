@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {MODE} from '../Constants';
 import {DEFAULT_RULE, isInMode} from '../rules/AppRules';
 import {coversApp} from '../rules/Keywords';
-import {findChoice} from '../rules/Parts';
+import {findChoice, findDecidingPart} from '../rules/Parts';
 import {findOverruling} from '../rules/Reach';
 import {follows} from '../rules/Schedules';
 import {
@@ -60,6 +60,15 @@ export const selectQuietSubjects = createSelector(
 
 export const selectModeOfPart = (state, part) =>
   findChoice(selectParts(state), part)?.mode ?? null;
+
+/** The choice of a chat's category or work copy, which holds unless it has its own. */
+export const selectWiderChoice = (state, {packageName, channelId, profile}) =>
+  findDecidingPart(selectParts(state), {
+    packageName,
+    channelId,
+    profile,
+    messages: [],
+  });
 
 /** A function from a package name to that app's `{rule, parts, keywords}`. */
 export const selectReach = createSelector(

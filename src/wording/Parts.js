@@ -36,7 +36,11 @@ export const WORK_BADGE = {label: 'Work', icon: 'work-outline', tone: 'soft'};
 
 export const SOUND_NOTE = 'A sound may still start.';
 
-export const FOLLOW_APP = 'Follow the app';
+/** What a part with no choice follows, given any `selectWiderChoice`. */
+export const nameFollowed = wider =>
+  wider ? `its ${PART_KINDS[wider.kind].noun}` : 'the app';
 
 export const describeChoice = (label, mode) =>
-  `${label}: ${PART_MODES[mode]?.label ?? FOLLOW_APP}.${hides(mode) ? ` ${SOUND_NOTE}` : ''}`;
+  mode
+    ? `${label}: ${PART_MODES[mode].label}.${hides(mode) ? ` ${SOUND_NOTE}` : ''}`
+    : `${label} no longer has its own rule.`;

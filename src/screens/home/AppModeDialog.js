@@ -3,17 +3,18 @@ import {useSelector} from 'react-redux';
 import ChoiceDialog from '../../components/ChoiceDialog';
 import {PART_MODE} from '../../Constants';
 import useAction from '../../hooks/useAction';
+import useChoiceNotice from '../../hooks/useChoiceNotice';
 import {choiceOf} from '../../rules/AppRules';
 import {setAppRules} from '../../store/edits/AppEdits';
 import {selectRuleOf} from '../../store/phone/Apps';
 import {PART_MODES} from '../../wording/Parts';
 import {optionsOf} from '../../wording/Rules';
-import {choiceNotice} from '../parts/ChoiceNotice';
 
 const OPTIONS = optionsOf(PART_MODES);
 
 const AppModeDialog = ({packageName, label, onClose}) => {
   const act = useAction();
+  const toNotice = useChoiceNotice({packageName, label});
   const value = useSelector(state =>
     choiceOf(selectRuleOf(state, packageName)),
   );
@@ -22,9 +23,9 @@ const AppModeDialog = ({packageName, label, onClose}) => {
       mode === PART_MODE.PRIORITY
         ? {isPriority: true}
         : {isPriority: false, mode};
-    const toNotice = choiceNotice({packageName, label}, mode);
     return (
-      mode !== value && act(setAppRules([packageName], fields), {toNotice})
+      mode !== value &&
+      act(setAppRules([packageName], fields), {toNotice: toNotice(mode)})
     );
   };
   return (

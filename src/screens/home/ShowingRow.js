@@ -5,7 +5,7 @@ import Row from '../../components/Row';
 import {MODE} from '../../Constants';
 import {choiceOf} from '../../rules/AppRules';
 import {selectRuleOf} from '../../store/phone/Apps';
-import {selectModeOfPart} from '../../store/RuleViews';
+import {selectModeOfPart, selectWiderChoice} from '../../store/RuleViews';
 import {formatNumber, joinNotes} from '../../wording/Counts';
 import {PART_MODES} from '../../wording/Parts';
 import PackageIcon from '../common/PackageIcon';
@@ -20,11 +20,13 @@ const ShowingRow = ({
   count,
   onPress,
 }) => {
-  const mode = useSelector(
-    state =>
-      (part && selectModeOfPart(state, part)) ??
-      choiceOf(selectRuleOf(state, packageName)),
-  );
+  const mode = useSelector(state => {
+    const rule = selectRuleOf(state, packageName);
+    const own =
+      part &&
+      (selectModeOfPart(state, part) ?? selectWiderChoice(state, part)?.mode);
+    return choiceOf({...rule, mode: own ?? rule.mode});
+  });
   const notes = [
     label !== appLabel && appLabel,
     profile && 'Work',

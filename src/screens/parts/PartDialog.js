@@ -1,34 +1,34 @@
 import React from 'react';
 import {useSelector} from 'react-redux';
 import ChoiceDialog from '../../components/ChoiceDialog';
+import {PART} from '../../Constants';
 import useAction from '../../hooks/useAction';
+import useChoiceNotice from '../../hooks/useChoiceNotice';
 import {choiceOf} from '../../rules/AppRules';
 import {setPartMode} from '../../store/edits/AppEdits';
-import {selectRuleOf} from '../../store/phone/Apps';
-import {selectModeOfPart} from '../../store/RuleViews';
-import {FOLLOW_APP, PART_MODES} from '../../wording/Parts';
+import {selectAppsByPackage, selectRuleOf} from '../../store/phone/Apps';
+import {selectModeOfPart, selectWiderChoice} from '../../store/RuleViews';
+import {nameFollowed, PART_MODES} from '../../wording/Parts';
 import {optionsOf} from '../../wording/Rules';
-import {choiceNotice} from './ChoiceNotice';
 
 /** Has the user give a chat, category or work copy its own choice. */
 const PartDialog = ({part, onClose}) => {
-  const {packageName, label} = part;
+  const {packageName} = part;
   const act = useAction();
+  const app = useSelector(selectAppsByPackage).get(packageName);
+  const label =
+    part.kind === PART.PROFILE && app
+      ? `${part.label} of ${app.label}`
+      : part.label;
+  const toNotice = useChoiceNotice({packageName, part, label});
   const rule = useSelector(state => selectRuleOf(state, packageName));
   const mode = useSelector(state => selectModeOfPart(state, part));
+  const wider = useSelector(state => selectWiderChoice(state, part));
   const following = {
     value: null,
-    label: FOLLOW_APP,
-    detail: PART_MODES[choiceOf(rule)].label,
+    label: `Follow ${nameFollowed(wider)}`,
+    detail: PART_MODES[wider?.mode ?? choiceOf(rule)].label,
   };
-
-  const toNotice = chosen =>
-    rule.isPriority
-      ? undo => ({
-          text: 'Saved, but it has no effect while its app is Priority.',
-          undo,
-        })
-      : choiceNotice({packageName, part, label}, chosen);
 
   return (
     <ChoiceDialog

@@ -3,26 +3,27 @@ import {useSelector} from 'react-redux';
 import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import {selectModeOfPart} from '../../store/RuleViews';
+import {selectModeOfPart, selectWiderChoice} from '../../store/RuleViews';
 import {joinNotes} from '../../wording/Counts';
-import {PART_MODES} from '../../wording/Parts';
+import {nameFollowed, PART_MODES} from '../../wording/Parts';
 import PartDialog from './PartDialog';
 
 /** A part and its choice, which a tap changes. */
 const PartRow = ({part, ...row}) => {
   const [isChoosing, setIsChoosing] = useState(false);
   const mode = useSelector(state => selectModeOfPart(state, part));
+  const wider = useSelector(state => selectWiderChoice(state, part));
+  const badge = PART_MODES[mode ?? wider?.mode]?.badge;
   return (
     <>
       <Row
-        title={part.label || part.id}
-        detail={joinNotes(part.profile && 'Work', !mode && 'Follows the app')}
+        title={part.label}
+        detail={joinNotes(
+          part.profile && 'Work',
+          !mode && `Follows ${nameFollowed(wider)}`,
+        )}
         trailing={
-          mode ? (
-            <Badge {...PART_MODES[mode].badge} />
-          ) : (
-            <Icon name="chevron-right" size={20} />
-          )
+          badge ? <Badge {...badge} /> : <Icon name="chevron-right" size={20} />
         }
         onPress={() => setIsChoosing(true)}
         {...row}

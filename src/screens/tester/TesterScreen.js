@@ -41,6 +41,7 @@ const toFields = ({app, text: typed, kind, parts}) => {
     text,
     messages: chat || kind.isMessage ? [{text}] : [],
     conversationId: chat?.id,
+    conversationTitle: chat?.label,
     channelId: parts[PART.CHANNEL]?.id ?? chat?.channelId,
     profile: parts[PART.PROFILE]?.id ?? chat?.profile,
   };
