@@ -32,7 +32,7 @@ test('the recap leads through each chat, and the badge follows', async ({
   await expect(app.threads).toHaveText([
     /Pigeonhole.*invoice/,
     /Plumber.*On my way/,
-    /Keeper.*Five-a-side|more.*Five-a-side/,
+    /(Keeper|more).*Five-a-side.+: .+ \(40\)/,
   ]);
   await app.press(app.threads.nth(1));
   await expect(app.messages.last()).toHaveText(/On my way/);
@@ -40,7 +40,7 @@ test('the recap leads through each chat, and the badge follows', async ({
   await app.tap('Next unread: Five-a-side');
   await expect(app.text('Unread from here')).toBeInViewport();
   await app.tap('Delete conversation');
-  await expect(app.dialog).toContainText('Delete 41 entries?');
+  await expect(app.dialog).toContainText('Delete this conversation?');
   await app.answer('Delete');
   await expect(app.role('tab', 'History, 1 unread')).toBeVisible();
   await app.press(app.threads);
@@ -152,4 +152,50 @@ test('Lock History guards all saved text, and locks again on leaving', async ({
   await expect(secrets).toHaveCount(0);
   await phone.flip('Screen lock is set', false);
   await expect(app.messages.last()).toHaveText(/4471/);
+});
+
+test('a word begun from an entry is locked with History', async ({
+  app,
+  phone,
+  page,
+}) => {
+  await app.flipSetting('Lock History');
+  await phone.press(/^Focus tile/);
+  await phone.post('Pigeonhole', 'Your result is ready');
+  await app.tab('History');
+  await app.tap('Unlock');
+  await phone.unlock('Give the right PIN');
+  await app.press(app.entries);
+  await app.tap(/^Always allow/);
+  const field = app.role('textbox', 'Word or phrase');
+  await expect(field).toHaveValue('Your result is ready');
+  await page.evaluate(() => [false, true].forEach(window.phone.setInFront));
+  await expect(app.text('History is locked')).toBeVisible();
+  await expect(field).toHaveCount(0);
+});
+
+test('Next unread visits each chat once, and what is scrolled past is read', async ({
+  app,
+  phone,
+}) => {
+  await phone.press(/^Focus tile/);
+  for (const chat of ['Family', 'Book club', 'Five-a-side']) {
+    await phone.say(chat, 'First');
+    await phone.press('40 messages');
+    await phone.say(chat, 'The very last');
+  }
+  await phone.press(/^Focus tile/);
+  await app.press(app.threads.first());
+  await app.tap('Next unread: Book club');
+  await app.tap('Next unread: Family');
+  await expect(async () => {
+    await app.messages.last().scrollIntoViewIfNeeded();
+    await expect(
+      app.messages.filter({hasText: 'The very last'}),
+    ).toBeInViewport({timeout: 50});
+  }).toPass({intervals: [20]});
+  await app.waitToBeSeen();
+  await expect(app.role('button', /^Next unread/)).toHaveCount(0);
+  await app.tap('Back');
+  await expect(app.threads).toHaveText([/Five-a-side/, /Book club/]);
 });

@@ -152,3 +152,11 @@ test('the recap has a row for each chat and for an app’s others, and shares wh
     {count: 1},
   ]);
 });
+
+test('the badge and the recap both count messages', async () => {
+  const say = chatWith();
+  ['One', 'Two'].forEach(text => say(text));
+  const phone = await story([{focus: 25}, say('Three'), {focus: 'stop'}]);
+  const {size} = await phone.run(loadRecap(1));
+  expect([size, await phone.run(countUnread())]).toEqual([3, 3]);
+});

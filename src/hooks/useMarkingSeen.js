@@ -1,5 +1,6 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useDispatch} from 'react-redux';
+import {unique} from '../rules/Lists';
 import {markSeen} from '../store/history/Unread';
 
 const VIEWABILITY = {
@@ -7,20 +8,25 @@ const VIEWABILITY = {
   viewAreaCoveragePercentThreshold: 20,
 };
 
-/** Props for a list that marks as read the entry, if any, of each row that is seen. */
-const useMarkingSeen = entryOf => {
+/** Props for a list that marks as read the `entriesOf` each row that is seen. */
+const useMarkingSeen = entriesOf => {
   const dispatch = useDispatch();
+  // A list keeps its first callback for good.
+  const latest = useRef(entriesOf);
+  useEffect(() => {
+    latest.current = entriesOf;
+  });
   return useMemo(
     () => ({
       viewabilityConfig: VIEWABILITY,
       onViewableItemsChanged: ({viewableItems}) =>
         dispatch(
           markSeen(
-            viewableItems.map(({item}) => entryOf(item)).filter(Boolean),
+            unique(viewableItems.flatMap(({item}) => latest.current(item))),
           ),
         ),
     }),
-    [dispatch, entryOf],
+    [dispatch],
   );
 };
 

@@ -6,12 +6,11 @@ import List from '../../components/List';
 import Pending from '../../components/Pending';
 import useFormats from '../../hooks/useFormats';
 import useMarkingSeen from '../../hooks/useMarkingSeen';
+import {newestFirst} from '../../rules/Entries';
 import {transcribe} from '../../wording/Entries';
 import MessageRow from './MessageRow';
 
-const entryOf = line => line.isLast && line.entry;
-
-/** Draws a `useTranscript`. What is scrolled into sight is marked as read. */
+/** Draws a `useTranscript`. What is scrolled to, or past, is marked as read. */
 const Transcript = ({transcript, markedSeq}) => {
   const {entries, opening, hasEarlier, hasFailed} = transcript;
   const navigation = useNavigation();
@@ -21,6 +20,13 @@ const Transcript = ({transcript, markedSeq}) => {
     seq => navigation.push('HistoryDetail', {seq}),
     [navigation],
   );
+
+  const seenWith = ({entry, isLast}) =>
+    (entries ?? []).filter(each =>
+      each.seq === entry.seq
+        ? isLast
+        : newestFirst(each, opening) <= 0 && newestFirst(each, entry) > 0,
+    );
 
   const renderLine = ({item: {entry, sender, text, at}, index}) => {
     const before = lines[index - 1];
@@ -77,7 +83,7 @@ const Transcript = ({transcript, markedSeq}) => {
           />
         )
       }
-      {...useMarkingSeen(entryOf)}
+      {...useMarkingSeen(seenWith)}
     />
   );
 };

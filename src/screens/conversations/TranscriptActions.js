@@ -9,12 +9,13 @@ import shared from '../../Styles';
 import {nameThread} from '../../wording/Entries';
 import OpenButton from '../common/OpenButton';
 
-/** Open, and on to the next unread chat. */
-const TranscriptActions = ({latest}) => {
+/** Open, and on to the next unread chat that is not one of those `passed`. */
+const TranscriptActions = ({latest, passed}) => {
   const navigation = useNavigation();
   const {thread} = latest;
+  const visited = useMemo(() => [...(passed ?? []), thread], [passed, thread]);
   const {data: next} = useQuery(
-    useMemo(() => findNextUnread(thread), [thread]),
+    useMemo(() => findNextUnread(visited), [visited]),
     null,
     selectShadeRevision,
   );
@@ -28,7 +29,10 @@ const TranscriptActions = ({latest}) => {
           label="Next unread"
           aria-label={`Next unread: ${nameThread(next)}`}
           onPress={() =>
-            navigation.replace('Transcript', {thread: next.thread})
+            navigation.replace('Transcript', {
+              thread: next.thread,
+              passed: visited,
+            })
           }
           style={shared.grow}
         />

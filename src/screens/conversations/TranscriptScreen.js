@@ -14,7 +14,7 @@ import Transcript from './Transcript';
 import TranscriptActions from './TranscriptActions';
 
 const TranscriptScreen = ({navigation, route}) => {
-  const {thread, seq} = route.params;
+  const {thread, seq, passed} = route.params;
   const transcript = useTranscript(thread, seq);
   const filter = useMemo(() => ({thread}), [thread]);
   const latest = useQuery(useMemo(() => loadEntries(filter, 1), [filter]))
@@ -32,7 +32,7 @@ const TranscriptScreen = ({navigation, route}) => {
       <DeleteButton
         filter={filter}
         label="Delete conversation"
-        isIcon
+        isChat
         onDeleted={navigation.goBack}
       />
     </>
@@ -44,7 +44,7 @@ const TranscriptScreen = ({navigation, route}) => {
       isPrivate
       actions={actions}>
       <Transcript transcript={transcript} markedSeq={seq} />
-      {latest && <TranscriptActions latest={latest} />}
+      {latest && <TranscriptActions latest={latest} passed={passed} />}
       {latest && isRuling && (
         <PartDialog
           part={partsOf(latest)[0]}

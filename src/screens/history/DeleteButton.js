@@ -7,8 +7,27 @@ import {clearHistory, deleteMatching} from '../../store/history/Erasing';
 import {countForDeleting} from '../../store/history/Queries';
 import {countOfEntries} from '../../wording/Counts';
 
+const wordsFor = ({filter, isChat}, count) => {
+  const entries = countOfEntries(count);
+  if (!filter) {
+    return {
+      question: 'Clear all History?',
+      scope: `This deletes ${entries}.`,
+      done: 'History cleared',
+    };
+  }
+  const scope = 'The rest of History is kept.';
+  return isChat
+    ? {
+        question: 'Delete this conversation?',
+        scope,
+        done: 'Conversation deleted',
+      }
+    : {question: `Delete ${entries}?`, scope, done: `${entries} deleted`};
+};
+
 /** Deletes what the filter shows, or all if there is none. What arrives after the count stays. */
-const DeleteButton = ({filter, label, isIcon, onDeleted}) => {
+const DeleteButton = ({filter, label, isChat, onDeleted}) => {
   const act = useAction();
   const [total, setTotal] = useState(null);
   const [isBusy, setIsBusy] = useState(false);
@@ -18,15 +37,17 @@ const DeleteButton = ({filter, label, isIcon, onDeleted}) => {
   const erase = async () => {
     const {upTo} = total;
     setIsBusy(true);
-    const isDone = await (filter
-      ? act(deleteMatching({...filter, upTo}), {
-          toNotice: count => ({text: `${countOfEntries(count)} deleted`}),
-        })
-      : act(clearHistory(upTo), {toNotice: () => ({text: 'History cleared'})}));
+    const isDone = await act(
+      filter ? deleteMatching({...filter, upTo}) : clearHistory(upTo),
+      {
+        toNotice: count => ({text: wordsFor({filter, isChat}, count).done}),
+      },
+    );
     setIsBusy(false);
     return isDone && onDeleted?.();
   };
 
+  const words = total && wordsFor({filter, isChat}, total.count);
   const button = {
     label: isBusy ? 'Deleting…' : label,
     disabled: isBusy,
@@ -34,7 +55,7 @@ const DeleteButton = ({filter, label, isIcon, onDeleted}) => {
   };
   return (
     <>
-      {isIcon ? (
+      {isChat ? (
         <IconButton icon="delete-outline" {...button} />
       ) : (
         <Button {...button} />
@@ -42,12 +63,8 @@ const DeleteButton = ({filter, label, isIcon, onDeleted}) => {
       {total && (
         <MessageDialog
           isDestructive
-          title={
-            filter
-              ? `Delete ${countOfEntries(total.count)}?`
-              : 'Clear all History?'
-          }
-          message={`${filter ? 'The rest of History is kept.' : `This deletes ${countOfEntries(total.count)}.`} It cannot be undone.`}
+          title={words.question}
+          message={`${words.scope} It cannot be undone.`}
           confirmLabel={filter ? 'Delete' : label}
           onConfirm={erase}
           onClose={() => setTotal(null)}

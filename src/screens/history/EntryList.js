@@ -11,7 +11,7 @@ import {searchMatcher} from '../../rules/Highlights';
 import EntryRow from './EntryRow';
 
 const NEAR_TOP = 24;
-const itself = entry => entry;
+const itself = entry => [entry];
 
 /** Draws a `useHistory` list, grouped by day. */
 const EntryList = ({history, filter, marksSeen, header, empty}) => {

@@ -82,10 +82,10 @@ export const loadConversations = limit => async dispatch => {
   }));
 };
 
-/** The latest unread entry of another chat; null if there is none. */
-export const findNextUnread = thread => async dispatch =>
+/** The latest unread entry of a chat that is not among these threads; null if there is none. */
+export const findNextUnread = visited => async dispatch =>
   (await dispatch(loadThreads({isUnread: true}, 4 * PAGE_SIZE))).find(
-    entry => entry.thread !== thread && chatIdOf(entry),
+    entry => !visited.includes(entry.thread) && chatIdOf(entry),
   ) ?? null;
 
 /** The entry that a transcript opens at: this one, the first unread, or the last. */

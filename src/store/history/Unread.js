@@ -1,5 +1,6 @@
 import {LOG, MAX_BADGE_COUNT, WORK} from '../../Constants';
-import {readSeqs} from '../../services/history/Reading';
+import {sumOf} from '../../rules/Lists';
+import {countByThread, readSeqs} from '../../services/history/Reading';
 import {markRead} from '../../services/history/Saving';
 import {BATCH_SIZE} from '../../services/history/Sql';
 import {readLastSlot} from '../../services/history/Texts';
@@ -12,12 +13,14 @@ import {overKept} from './Queries';
 // An entry is unread until it has been seen. The list, the recap and the tab's
 // badge all go by that.
 
-const loadSeqs = overKept(readSeqs);
-
-/** Counts up to one more than a badge shows. */
+/** Counts messages, as the recap does, in up to one more entry than a badge shows. */
 export const countUnread = filter => async dispatch =>
-  (await dispatch(loadSeqs({...filter, isUnread: true}, MAX_BADGE_COUNT + 1)))
-    .length;
+  sumOf(
+    await dispatch(
+      overKept(countByThread)({...filter, isUnread: true}, MAX_BADGE_COUNT + 1),
+    ),
+    thread => thread.size,
+  );
 
 /** Nobody is told if this fails: the entries just stay unread. */
 export const markSeen = entries =>
