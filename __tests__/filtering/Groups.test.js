@@ -265,3 +265,13 @@ describe('a summary’s lines', () => {
     expect(findStored(phone, ['Gym', 'Landlord'])).toEqual(['Landlord']);
   });
 });
+
+test('a lone summary is not taken for a child of weeks ago', async () => {
+  const phone = await story([
+    BLOCK_CHAT,
+    child('a', 'Rent is due'),
+    after(500 * HOUR),
+    summary('Final warning', {lines: ['Rent is due']}),
+  ]);
+  expect(await phone.texts()).toEqual(['Final warning', 'Rent is due']);
+});

@@ -35,13 +35,15 @@ const trimSummaries =
   };
 
 /**
- * All that is known of a group's children. History is asked if memory cannot
+ * A group's children of the last day. History is asked if memory cannot
  * tell: after a kill, or about a new line of this summary.
  */
 export const findChildren =
   (group, packageName, summary) =>
   async (dispatch, getState, {clock, history, memory}) => {
-    const {children = [], isAsked} = memory.groups.get(group) ?? {};
+    const from = clock.now() - DAY;
+    const {children: known = [], isAsked} = memory.groups.get(group) ?? {};
+    const children = known.filter(child => child.postedAt >= from);
     const ledger = summary && memory.ledgers.get(ledgerIdOf(summary));
     if (
       isAsked &&
@@ -50,11 +52,7 @@ export const findChildren =
       return children;
     }
     const entries = (
-      await readEntries(
-        history,
-        {packageName, from: clock.now() - DAY},
-        RECENT_ENTRIES,
-      )
+      await readEntries(history, {packageName, from}, RECENT_ENTRIES)
     ).filter(entry => groupOf(entry) === group);
     const all = entries
       .filter(isChild)
