@@ -87,3 +87,21 @@ test('Focus takes another length, hints at a refused reminder, and fits after da
   await phone.press('+8 days');
   await expect(app.role('timer')).toHaveText('8d 0h');
 });
+
+test('Bring back says that it leaves out chats under an always-allow word', async ({
+  app,
+}) => {
+  await app.importRules({
+    ...(await app.exportRules()),
+    schedules: [
+      {id: 'n', startMinute: 1320, endMinute: 420, days: 127, bringBack: true},
+    ],
+    appRules: [{packageName: 'example.natter', mode: 'quiet_only'}],
+    keywords: [{id: 'k', text: 'OTP', action: 'allow'}],
+  });
+  await app.answer('Import');
+  await app.tab('Schedules');
+  await expect(app.text('Brings them back, except chats')).toBeVisible();
+  await app.tap(/^Every day 22:00/);
+  await expect(app.text('chats only go to History')).toBeVisible();
+});

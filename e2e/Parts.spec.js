@@ -142,3 +142,26 @@ test('apps are found without accents, namesakes are told apart, and Priority win
     /game\.blue/,
   ]);
 });
+
+test('a chat says that it follows its category, and the tester knows its name', async ({
+  app,
+  phone,
+}) => {
+  await phone.say('Book club', 'Hello');
+  await app.openFromSettings('Manage keywords');
+  await app.addWord('club,');
+  await app.answer(/^Add 1 word/);
+  await app.tap('Back');
+  await app.openRule('Natter');
+  await app.tap(/^Group chats/);
+  await app.choose('Quiet Hours only');
+  await expect(app.role('alert')).toHaveText(
+    'Saved, but no schedule silences it yet.',
+  );
+  await app.tap(/^Book club Follows its category/);
+  await app.choose('Follow its category.*Quiet Hours only');
+  await app.tap('Test a notification');
+  await app.tap('Choose a chat');
+  await app.choose('Book club');
+  await expect(app.text('It contains the keyword “club”.')).toBeVisible();
+});

@@ -109,5 +109,5 @@ export const ENTRY_ACCOUNTS = {
 /** "at 07:00 tomorrow", for a time from `forecastReturn`. */
 export const describeReturn = (returnsAt, formats) =>
   returnsAt === Infinity
-    ? 'after Focus is stopped'
+    ? 'within an hour of stopping Focus'
     : `at ${formats.moment(returnsAt)}`;

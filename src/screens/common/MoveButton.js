@@ -14,7 +14,10 @@ const MoveButton = ({packageName}) => {
   const move = () =>
     act(moveToHistory(packageName), {
       toNotice: moved => ({
-        text: `${plural(moved, 'notification')} taken from the shade`,
+        text:
+          moved > 0
+            ? `${plural(moved, 'notification')} taken from the shade`
+            : 'Nothing could be taken from the shade',
       }),
     });
   return (

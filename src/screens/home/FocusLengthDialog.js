@@ -9,7 +9,10 @@ import {foldText} from '../../rules/Folding';
 import {startFocus} from '../../store/edits/Sessions';
 import shared from '../../Styles';
 
-const toNumber = text => Number(foldText(text));
+const toNumber = text => {
+  const number = Number(foldText(text));
+  return number >= 0 ? number : NaN;
+};
 
 const FocusLengthDialog = ({onStarted, onClose}) => {
   const {draft, errors, change, submit} = useDraft(

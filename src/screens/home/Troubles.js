@@ -10,7 +10,10 @@ import {countOfEntries, plural} from '../../wording/Counts';
 const INCIDENTS = {
   [INCIDENT.HISTORY_DAMAGED]: ({count}) => ({
     title: 'History was damaged',
-    text: `Feltbell rebuilt it, and kept the ${countOfEntries(count)} that could be read.`,
+    text:
+      count > 0
+        ? `Feltbell rebuilt it, and kept the ${countOfEntries(count)} that could be read.`
+        : 'None of its entries could be read, so Feltbell began a new one.',
   }),
   [INCIDENT.SETTINGS_LOST]: () => ({
     title: 'Your settings were missing',

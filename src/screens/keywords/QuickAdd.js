@@ -37,7 +37,7 @@ const QuickAdd = () => {
   const add = () => {
     const words = splitList(text);
     const fresh = words.filter(word => !findDuplicate({text: word}, keywords));
-    return words.length > 1
+    return words.some(word => word !== text.trim())
       ? setListed(fresh.length > 0 ? fresh : words)
       : save();
   };

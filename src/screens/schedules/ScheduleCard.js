@@ -11,11 +11,11 @@ import {joinNotes} from '../../wording/Counts';
 import {nameSchedule} from '../../wording/Rules';
 import DayLetters from './DayLetters';
 
-const describeEffect = ({enabled, bringBack}, appNames, isEndless) =>
+const describeEffect = ({enabled}, appNames, returns) =>
   enabled
     ? joinNotes(
         appNames ? `Silences ${appNames}` : 'Silences no app yet',
-        bringBack && !isEndless && 'Brings them back',
+        returns,
       )
     : 'Switched off';
 
@@ -23,7 +23,7 @@ const ScheduleCard = ({
   schedule,
   range,
   appNames,
-  isEndless,
+  returns,
   onEdit,
   onToggle,
   onDelete,
@@ -54,7 +54,7 @@ const ScheduleCard = ({
       </View>
       <View style={styles.foot}>
         <Label kind="detail" color="muted" style={styles.apps}>
-          {describeEffect(schedule, appNames, isEndless)}
+          {describeEffect(schedule, appNames, returns)}
         </Label>
         <IconButton
           icon="delete-outline"

@@ -1,5 +1,6 @@
 import React from 'react';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import ChipGroup from '../../components/ChipGroup';
 import ErrorText from '../../components/ErrorText';
 import Field from '../../components/Field';
@@ -8,8 +9,10 @@ import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import {EVERY_DAY, WEEKDAYS, WEEKEND} from '../../Constants';
 import useDraft from '../../hooks/useDraft';
+import {allows} from '../../rules/Keywords';
 import {endsNextDay} from '../../rules/Schedules';
 import {saveSchedule} from '../../store/edits/RuleEdits';
+import {selectRules} from '../../store/Selectors';
 import shared from '../../Styles';
 import {HOLDING_LIMIT} from '../../wording/Rules';
 import Editor from '../common/Editor';
@@ -45,6 +48,9 @@ const ScheduleEditorScreen = ({route}) => {
     {...(route.params?.schedule ?? NEW_SCHEDULE), ticks: {}},
     saveSchedule,
   );
+  const hasAllowWords = useSelector(state =>
+    selectRules(state).keywords.some(allows),
+  );
   const {draft, errors, change} = form;
   return (
     <Editor title={draft.id ? 'Edit schedule' : 'New schedule'} form={form}>
@@ -79,7 +85,12 @@ const ScheduleEditorScreen = ({route}) => {
         <ErrorText>{errors.days}</ErrorText>
       </Section>
       <ScheduleApps draft={draft} onChange={change} />
-      <Group>
+      <Group
+        note={
+          draft.bringBack &&
+          hasAllowWords &&
+          'In apps with always-allow words, chats only go to History.'
+        }>
         <SwitchRow
           title="Enabled"
           isOn={draft.enabled}

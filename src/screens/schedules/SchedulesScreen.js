@@ -7,10 +7,11 @@ import Fab, {FAB_CLEARANCE} from '../../components/Fab';
 import List from '../../components/List';
 import useAction from '../../hooks/useAction';
 import useFormats from '../../hooks/useFormats';
+import {listensForWords} from '../../rules/Holding';
 import {neverBringBack} from '../../rules/QuietWeek';
 import {saveSchedule} from '../../store/edits/RuleEdits';
 import {selectQuietSubjects} from '../../store/RuleViews';
-import {selectSchedules} from '../../store/Selectors';
+import {selectRules, selectSchedules} from '../../store/Selectors';
 import shared from '../../Styles';
 import {listLabels} from '../../wording/Counts';
 import Screen from '../common/Screen';
@@ -19,11 +20,18 @@ import QuietWeek from './QuietWeek';
 import ScheduleCard from './ScheduleCard';
 import ScheduleWarnings from './ScheduleWarnings';
 
+const describeReturns = (subjects, rules) =>
+  !subjects.some(each => neverBringBack(each.schedules)) &&
+  (subjects.some(each => listensForWords(rules, each.packageName))
+    ? 'Brings them back, except chats in apps with always-allow words'
+    : 'Brings them back');
+
 const SchedulesScreen = ({navigation}) => {
   const act = useAction();
   const formats = useFormats();
   const schedules = useSelector(selectSchedules);
   const subjects = useSelector(selectQuietSubjects);
+  const rules = useSelector(selectRules);
   const [deleting, setDeleting] = useState(null);
 
   const edit = useCallback(
@@ -42,10 +50,7 @@ const SchedulesScreen = ({navigation}) => {
         schedule={item}
         range={formats.range(item)}
         appNames={listLabels(silenced, 2)}
-        isEndless={
-          item.bringBack &&
-          silenced.some(each => neverBringBack(each.schedules))
-        }
+        returns={item.bringBack && describeReturns(silenced, rules)}
         onEdit={edit}
         onToggle={toggle}
         onDelete={setDeleting}
