@@ -14,8 +14,8 @@ const describeError = error =>
 /**
  * Returns a function that dispatches a thunk for the user and resolves to
  * whether it worked. A failure is shown, or given to `onFailure`.
- * `toNotice(result)` can announce
- * a success, and `onInvalid(fields)` can take a form's errors.
+ * `toNotice(result)` can announce a success, and `onInvalid(fields)` can take a
+ * form's errors.
  */
 const useAction = () => {
   const dispatch = useDispatch();

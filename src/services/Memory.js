@@ -1,6 +1,6 @@
 const REMEMBERED = 2000;
 
-/** What the process knows of the phone. None of it is a notification's text. */
+/** What the process knows of the phone. Of a notification's words, it holds only part names. */
 export const createMemory = () => ({
   /** By key, the post time of what was let through and still shows. */
   showing: new Map(),

@@ -23,6 +23,6 @@ export const LOG_LINES = {
   [LOG.WRITE_FAILED]: fault('Could not store a change'),
   [LOG.CLEANUP_FAILED]: fault('Could not tidy History'),
   [LOG.DEVICE_FAILED]: fault('Android turned down a request'),
-  [LOG.DATABASE_SET_ASIDE]: fault('History was damaged, and was begun anew'),
+  [LOG.DATABASE_SET_ASIDE]: fault('History was damaged, and was rebuilt'),
   [LOG.SCREEN_FAILED]: fault('A screen could not be drawn'),
 };

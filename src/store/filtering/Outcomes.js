@@ -8,7 +8,7 @@ import {awaitSummary, noteChild} from './Plan';
 
 // What can become of a post, as changes to a plan.
 
-// An unchanged ledger is stored again once a day, to show that it is in use.
+// An unchanged ledger is stored again every day or two, to show that it is in use.
 const keepLedger = (plan, id, ledger, hasChanged) => {
   const now = datedNow(plan.marks.trust, plan.now);
   const isAged = ledger.storedAt > 0 && now - ledger.storedAt > 2 * DAY;
