@@ -1,4 +1,4 @@
-const BEYOND_ASCII = /[\u0080-\uffff]/;
+export const BEYOND_ASCII = /[\u0080-\uffff]/;
 const RUNS_BEYOND_ASCII = /[\u0080-\uffff][\u0080-\uffff]*/g;
 const UNUSUAL = /[^ -~]/;
 const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/u;

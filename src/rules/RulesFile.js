@@ -55,18 +55,16 @@ const fits = text =>
 
 /** Laid out for reading, unless only a bare file would be small enough to import. */
 export const writeRulesFile = saved => {
-  const text = [
-    `${JSON.stringify(
-      toFile(saved, () => true),
-      null,
-      2,
-    )}\n`,
-    JSON.stringify(toFile(saved, isNotDefault)),
-  ].find(fits);
-  if (!text) {
+  const whole = toFile(saved, () => true);
+  const laidOut = `${JSON.stringify(whole, null, 2)}\n`;
+  if (fits(laidOut)) {
+    return laidOut;
+  }
+  const bare = JSON.stringify(toFile(saved, isNotDefault));
+  if (!fits(bare)) {
     throw new Refusal('Your rules do not fit in a file of 1 MB.');
   }
-  return text;
+  return bare;
 };
 
 const refuseField = (path, cause) => {

@@ -1,9 +1,8 @@
 import {MAX_SEARCH_LENGTH} from '../Constants';
-import {foldText} from './Folding';
+import {BEYOND_ASCII, foldText} from './Folding';
 import {unique} from './Lists';
 import Refusal from './Refusal';
 
-const BEYOND_ASCII = /[\u0080-\uffff]/;
 const ACCENTED = /([\p{sc=Latin}\p{sc=Greek}])[\u0300-\u036f]+/gu;
 const STROKED = {Ø: 'O', Ł: 'L', Đ: 'D', Ħ: 'H'};
 const STROKED_LETTER = /[ØŁĐĦ]/g;
@@ -36,7 +35,8 @@ export const searchTerms = (search = '') => {
 /** The items of a short list whose text holds every term of the search. */
 export const searchAmong = (items, search, textOf) => {
   const terms = searchTerms(search);
-  return items.filter(item =>
-    terms.every(term => foldForSearch(textOf(item)).includes(term)),
+  const holdsAll = text => terms.every(term => text.includes(term));
+  return items.filter(
+    item => terms.length === 0 || holdsAll(foldForSearch(textOf(item))),
   );
 };
