@@ -1,7 +1,7 @@
 import {useStore} from 'react-redux';
 import {MODE} from '../Constants';
+import {listFollowed} from '../rules/AppRules';
 import {hides} from '../rules/Reach';
-import {follows} from '../rules/Schedules';
 import {selectRuleOf} from '../store/phone/Apps';
 import {openSilentSetting} from '../store/phone/Silencing';
 import {selectSchedules} from '../store/Selectors';
@@ -12,10 +12,9 @@ const findHindrance = (state, packageName, part, mode) => {
   if (part && rule.isPriority) {
     return 'it has no effect while its app is Priority';
   }
-  const silences = schedule => schedule.enabled && follows(rule, schedule);
   return (
     mode === MODE.QUIET_ONLY &&
-    !selectSchedules(state).some(silences) &&
+    listFollowed(rule, selectSchedules(state)).length === 0 &&
     'no schedule silences it yet'
   );
 };

@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {PAGE_SIZE} from '../Constants';
+import {sizeOf} from '../rules/Entries';
 import {sumOf} from '../rules/Lists';
 import {findOpening} from '../store/history/Conversations';
 import {loadEntries, loadOldest} from '../store/history/Queries';
@@ -34,7 +35,6 @@ const findRange = (thread, seq) => async dispatch => {
   const before = await dispatch(
     loadEntries({thread, below: opening}, SCREENFUL),
   );
-  const sizeOf = entry => entry.messages.length || 1;
   let room = Math.max(1, SCREENFUL - sumOf(after, sizeOf));
   const earlier = before.filter(entry => (room -= sizeOf(entry)) >= 0).length;
   return {opening, earlier, later: STEP};

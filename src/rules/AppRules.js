@@ -1,4 +1,5 @@
 import {DELIVER, MODE, PART_MODE} from '../Constants';
+import {uniqueBy} from './Lists';
 import {follows} from './Schedules';
 
 /** The rule of an app that has none. */
@@ -16,11 +17,19 @@ export const isCustom = rule =>
 export const byPackage = apps =>
   new Map(apps.map(app => [app.packageName, app]));
 
+/** Each app once, as `newer` has it if that does. */
+export const mergeApps = (older, newer) =>
+  uniqueBy([...older, ...newer], app => app.packageName);
+
 /** Priority sets an app's mode aside. */
 export const isInMode = (rule, mode) => !rule.isPriority && rule.mode === mode;
 
 export const isSilencedBy = (rule, schedule) =>
   isInMode(rule, MODE.QUIET_ONLY) && follows(rule, schedule);
+
+/** Those that the app follows and that are switched on. */
+export const listFollowed = (rule, schedules) =>
+  schedules.filter(schedule => schedule.enabled && follows(rule, schedule));
 
 /** The rule as one of PART_MODE. */
 export const choiceOf = rule =>

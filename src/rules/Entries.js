@@ -46,6 +46,9 @@ export const toEntry = (event, cause, {now, hiddenAt, returnsAt = null}) => {
 export const isStatus = entry =>
   (entry.hasProgress || entry.isOngoing) && entry.messages.length === 0;
 
+/** How many messages an entry counts as. */
+export const sizeOf = entry => entry.messages.length || 1;
+
 /** What an event or an entry says, as one string. */
 export const contentOf = ({title, text, bigText, subText, lines, messages}) =>
   JSON.stringify([

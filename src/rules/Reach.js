@@ -29,6 +29,13 @@ export const findOverruling = (keyword, app) => {
     : null;
 };
 
+/**
+ * Whether to speak of a keyword beside an app, given its `findOverruling`. That no
+ * word for all apps reaches a Priority app goes without saying.
+ */
+export const isWorthTelling = (keyword, mode) =>
+  Boolean(keyword.packages) || (allows(keyword) && mode === MODE.BLOCK);
+
 /** Whether some of an app, or of this `part` of it, is let through by a milder rule. */
 export const hasExceptions = (app, part) => {
   const kinds = Object.values(PART);

@@ -7,11 +7,13 @@ export const isDeviceFailure = error =>
   typeof error?.code === 'string' && error.code !== WRONG_SQL;
 
 /** SQLite does not notice damage to the end of a long row, but parsing it does. */
-export const isCorruption = error =>
+const isCorruption = error =>
   error?.code === CORRUPT || error instanceof SyntaxError;
+
+/** A `catch` handler that calls `recover` for damage, and passes on any other error. */
+export const ifDamaged = recover => error =>
+  isCorruption(error) ? recover() : Promise.reject(error);
 
 /** What a read gives, or `otherwise` if it meets damage. */
 export const unlessDamaged = (reading, otherwise) =>
-  reading.catch(error =>
-    isCorruption(error) ? otherwise : Promise.reject(error),
-  );
+  reading.catch(ifDamaged(() => otherwise));

@@ -8,7 +8,7 @@ const LISTS = {
   },
   parts: {
     title: 'Chats, categories and work copies',
-    nameOf: part => part.label || part.id,
+    nameOf: part => part.label,
   },
   schedules: {title: 'Schedules', nameOf: nameSchedule},
   keywords: {title: 'Keywords', nameOf: keyword => keyword.text},

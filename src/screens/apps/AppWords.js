@@ -3,9 +3,7 @@ import React from 'react';
 import {useSelector} from 'react-redux';
 import Group from '../../components/Group';
 import LinkRow from '../../components/LinkRow';
-import {MODE} from '../../Constants';
-import {allows} from '../../rules/Keywords';
-import {findOverruling} from '../../rules/Reach';
+import {findOverruling, isWorthTelling} from '../../rules/Reach';
 import {selectReach} from '../../store/RuleViews';
 import {describeIdle} from '../../wording/Keywords';
 import {ACTIONS} from '../../wording/Rules';
@@ -16,10 +14,7 @@ const AppWords = ({packageName, label}) => {
   const app = useSelector(selectReach)(packageName);
   const words = app.keywords
     .map(keyword => ({keyword, mode: findOverruling(keyword, app)}))
-    .filter(
-      ({keyword, mode}) =>
-        keyword.packages || (allows(keyword) && mode === MODE.BLOCK),
-    );
+    .filter(({keyword, mode}) => isWorthTelling(keyword, mode));
   return (
     words.length > 0 && (
       <Group title="Keywords">

@@ -6,8 +6,8 @@ import CheckRow from '../../components/CheckRow';
 import Group from '../../components/Group';
 import SwitchRow from '../../components/SwitchRow';
 import useFormats from '../../hooks/useFormats';
+import {listFollowed} from '../../rules/AppRules';
 import {neverBringBack} from '../../rules/QuietWeek';
-import {follows} from '../../rules/Schedules';
 import {selectSchedules} from '../../store/Selectors';
 import {listNames} from '../../wording/Counts';
 import {nameSchedule} from '../../wording/Rules';
@@ -21,9 +21,7 @@ const FollowedSchedules = ({label, rule, onChange}) => {
   const formats = useFormats();
   const schedules = useSelector(selectSchedules);
   const {scheduleIds} = rule;
-  const followed = schedules.filter(
-    each => each.enabled && follows(rule, each),
-  );
+  const followed = listFollowed(rule, schedules);
   const hasAny = schedules.length > 0;
   const remedy = hasAny
     ? {

@@ -3,10 +3,9 @@ import {useSelector} from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import Heading from '../../components/Heading';
 import List from '../../components/List';
-import {MODE} from '../../Constants';
 import useAction from '../../hooks/useAction';
 import useDeleteKeyword from '../../hooks/useDeleteKeyword';
-import {allows} from '../../rules/Keywords';
+import {isWorthTelling} from '../../rules/Reach';
 import {saveKeyword} from '../../store/edits/RuleEdits';
 import {selectAppsByPackage} from '../../store/phone/Apps';
 import {selectOverruling} from '../../store/RuleViews';
@@ -34,12 +33,9 @@ const KeywordsScreen = ({navigation}) => {
     [act],
   );
 
-  // That no word hides a Priority app's notifications goes without saying.
   const warnOf = keyword =>
     describeIdle(
-      overruling(keyword).filter(
-        app => keyword.packages || (allows(keyword) && app.mode === MODE.BLOCK),
-      ),
+      overruling(keyword).filter(app => isWorthTelling(keyword, app.mode)),
     );
 
   const renderKeyword = ({item}) => (

@@ -1,14 +1,13 @@
 import React, {useState} from 'react';
 import {useSelector} from 'react-redux';
-import AppIcon from '../../components/AppIcon';
 import Group from '../../components/Group';
 import LinkRow from '../../components/LinkRow';
-import {selectApps, selectIconOf} from '../../store/phone/Apps';
+import {selectApps} from '../../store/phone/Apps';
 import AppListDialog from '../common/AppListDialog';
+import PackageIcon from '../common/PackageIcon';
 
 const SenderApp = ({app, onChange, children}) => {
   const apps = useSelector(selectApps);
-  const icon = useSelector(state => selectIconOf(state, app.packageName));
   const [isChoosing, setIsChoosing] = useState(false);
   const choose = packageName => {
     setIsChoosing(false);
@@ -18,7 +17,9 @@ const SenderApp = ({app, onChange, children}) => {
     <>
       <Group>
         <LinkRow
-          leading={<AppIcon icon={icon} label={app.label} />}
+          leading={
+            <PackageIcon packageName={app.packageName} label={app.label} />
+          }
           title={app.label}
           detail="Choose another app"
           onPress={() => setIsChoosing(true)}

@@ -1,5 +1,5 @@
 import Refusal from '../../rules/Refusal';
-import {isCorruption} from '../Failures';
+import {ifDamaged} from '../Failures';
 import {createQueue} from '../Queue';
 import {HISTORY_FORMAT, migrate, readFormat} from './Migrations';
 
@@ -23,9 +23,6 @@ export const connectHistory = (device, {onBuilt, ...options}) => {
     await database.setAside();
     return 0;
   };
-
-  const ifDamaged = recover => error =>
-    isCorruption(error) ? recover() : Promise.reject(error);
 
   const forget = error => {
     formatRead = null;

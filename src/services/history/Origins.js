@@ -6,43 +6,28 @@ import {idFor} from '../../rules/Hashes';
 export const appIdOf = idFor;
 export const threadIdOf = item => idFor(threadOf(item));
 
+// Each is stored at its place in this list.
+const FACTS = [
+  'packageName',
+  'profile',
+  'conversationId',
+  'chatKey',
+  'groupKey',
+  'channelId',
+  'channelName',
+  'ruleId',
+  'reasonDetail',
+];
+
 /** `chatKey` is the notification's key if that is a chat's, which seldom changes. */
 export const packOrigin = (entry, chatKey) =>
-  JSON.stringify([
-    entry.packageName,
-    entry.profile,
-    entry.conversationId,
-    chatKey,
-    entry.groupKey,
-    entry.channelId,
-    entry.channelName,
-    entry.ruleId,
-    entry.reasonDetail,
-  ]);
+  JSON.stringify(
+    FACTS.map(name => (name === 'chatKey' ? chatKey : entry[name])),
+  );
 
 export const unpackOrigin = facts => {
-  const [
-    packageName,
-    profile,
-    conversationId,
-    chatKey,
-    groupKey,
-    channelId,
-    channelName,
-    ruleId,
-    reasonDetail,
-  ] = JSON.parse(facts);
-  return {
-    packageName,
-    profile,
-    conversationId,
-    chatKey,
-    groupKey,
-    channelId,
-    channelName,
-    ruleId,
-    reasonDetail,
-  };
+  const values = JSON.parse(facts);
+  return Object.fromEntries(FACTS.map((name, i) => [name, values[i]]));
 };
 
 const USE_ORIGIN = `INSERT OR REPLACE INTO origins VALUES (

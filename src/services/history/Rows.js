@@ -1,5 +1,5 @@
 import {REASON} from '../../Constants';
-import {identityOf, newestFirst} from '../../rules/Entries';
+import {identityOf, newestFirst, sizeOf} from '../../rules/Entries';
 import {hashOf} from '../../rules/Hashes';
 import {collectOrigins, unpackOrigin} from './Origins';
 import {BIT_COLUMNS, signatureOf} from './Signatures';
@@ -82,7 +82,7 @@ export const putEntries = entries => {
       origin.thread,
       codeOf(entry.reason),
       Number(entry.isUnread),
-      messages.length || 1,
+      sizeOf(entry),
       packFlags(entry),
       entry.repeatCount,
       entry.postedAt - listedAt,

@@ -1,5 +1,5 @@
 import {MAX_SEARCH_LENGTH} from '../../Constants';
-import {isPersistent, readEvent, textsOf, threadOf} from '../../rules/Events';
+import {readEvent, textsOf, threadOf} from '../../rules/Events';
 import {keywordMatcher} from '../../rules/Highlights';
 import {forecastReturn, judge} from '../../rules/Holding';
 import {forecastHold} from '../../rules/Holds';
@@ -7,8 +7,8 @@ import {compileKeywords, findKeywords} from '../../rules/Keywords';
 import {loadEntries} from '../history/Queries';
 import {selectRuleOf} from '../phone/Apps';
 import {selectIsLocked} from '../phone/Lock';
-import {listShowing} from '../phone/Shade';
-import {selectRules, selectSettings} from '../Selectors';
+import {listFilterable} from '../phone/Shade';
+import {selectRules} from '../Selectors';
 
 const SHOWN_MATCHES = 5;
 const CANDIDATES = 200;
@@ -33,16 +33,12 @@ export const previewKeyword = draft => async (dispatch, getState) => {
       .slice(0, SHOWN_MATCHES);
   const filter = {search: draft.text, packages: draft.packages};
   const [showing, entries] = await Promise.all([
-    dispatch(listShowing()),
+    dispatch(listFilterable()),
     selectIsLocked(state) ? [] : dispatch(loadEntries(filter, CANDIDATES)),
   ]);
   return {
     matcher: keywordMatcher(draft),
-    showing: matchesAmong(
-      showing.filter(
-        event => selectSettings(state).filterOngoing || !isPersistent(event),
-      ),
-    ),
+    showing: matchesAmong(showing),
     hidden: matchesAmong(entries),
   };
 };

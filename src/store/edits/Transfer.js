@@ -1,5 +1,5 @@
 import {MAX_RULES_FILE_BYTES} from '../../Constants';
-import {byPackage} from '../../rules/AppRules';
+import {mergeApps} from '../../rules/AppRules';
 import Refusal from '../../rules/Refusal';
 import {compareRules} from '../../rules/RuleChanges';
 import {readRulesFile, writeRulesFile} from '../../rules/RulesFile';
@@ -57,7 +57,7 @@ const withRuledApps = (state, rules) => {
       packageName,
       label: label || packageName,
     }));
-  return [...byPackage([...seenApps, ...strangers]).values()];
+  return mergeApps(seenApps, strangers);
 };
 
 /** Resolves to how many entries a shorter retention deleted. */

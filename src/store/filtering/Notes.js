@@ -1,5 +1,5 @@
 import {OWN_PACKAGE} from '../../Constants';
-import {byPackage} from '../../rules/AppRules';
+import {mergeApps} from '../../rules/AppRules';
 import {threadOf} from '../../rules/Events';
 import {unique} from '../../rules/Lists';
 import {partsOf} from '../../rules/Parts';
@@ -37,7 +37,7 @@ export const noteSources =
       strangers.length > 0 &&
       dispatch(
         noteValues(({seenApps}) => ({
-          seenApps: [...byPackage([...seenApps, ...strangers]).values()],
+          seenApps: mergeApps(seenApps, strangers),
         })),
       )
     );

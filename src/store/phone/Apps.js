@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {LOG, OWN_PACKAGE} from '../../Constants';
-import {byPackage, DEFAULT_RULE} from '../../rules/AppRules';
+import {byPackage, DEFAULT_RULE, mergeApps} from '../../rules/AppRules';
 import {searchAmong} from '../../rules/Search';
 import {attempt} from '../Diagnostics';
 import {selectAppRules, selectSeenApps} from '../Selectors';
@@ -20,7 +20,7 @@ export const selectApps = createSelector(
   [state => state.status.installedApps, selectSeenApps],
   (installed, seen) => {
     const collator = new Intl.Collator();
-    return [...byPackage([...seen.values(), ...(installed ?? [])]).values()]
+    return mergeApps(seen.values(), installed ?? [])
       .filter(app => app.packageName !== OWN_PACKAGE)
       .sort((a, b) => collator.compare(a.label, b.label));
   },

@@ -1,7 +1,7 @@
 import {LISTENER, LOG, OWN_PACKAGE} from '../../Constants';
-import {isIdentified, readEvent} from '../../rules/Events';
+import {isIdentified, isPersistent, readEvent} from '../../rules/Events';
 import {attempt} from '../Diagnostics';
-import {selectListener} from '../Selectors';
+import {selectListener, selectSettings} from '../Selectors';
 
 /** What is showing, in these groups or in all. Undefined if Android won't say. */
 export const readShade = (groupKeys = null) =>
@@ -17,4 +17,12 @@ export const listShowing = () => async (dispatch, getState) => {
   return ((isWorking && (await dispatch(readShade()))) || [])
     .filter(each => each.packageName !== OWN_PACKAGE && !each.isGroupSummary)
     .sort((a, b) => b.postedAt - a.postedAt);
+};
+
+/** The same, without persistent notifications unless those are filtered. */
+export const listFilterable = () => async (dispatch, getState) => {
+  const {filterOngoing} = selectSettings(getState());
+  return (await dispatch(listShowing())).filter(
+    event => filterOngoing || !isPersistent(event),
+  );
 };

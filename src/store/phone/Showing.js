@@ -1,11 +1,10 @@
 import {PART} from '../../Constants';
-import {isPersistent, threadOf} from '../../rules/Events';
+import {threadOf} from '../../rules/Events';
 import {groupBy, sumOf} from '../../rules/Lists';
 import {partsOf} from '../../rules/Parts';
 import {planTasks, runAllTasks} from '../filtering/Filtering';
 import {foundTask} from '../filtering/Posts';
-import {selectSettings} from '../Selectors';
-import {listShowing} from './Shade';
+import {listFilterable, listShowing} from './Shade';
 
 const toRow = events => {
   const [latest] = events;
@@ -29,11 +28,8 @@ const toRow = events => {
  * A row for each chat in the shade and for each app's other notifications, the
  * noisiest first. Its `part` is what a rule for it would name, if not the app.
  */
-export const loadShowing = () => async (dispatch, getState) => {
-  const {filterOngoing} = selectSettings(getState());
-  const events = (await dispatch(listShowing())).filter(
-    event => filterOngoing || !isPersistent(event),
-  );
+export const loadShowing = () => async dispatch => {
+  const events = await dispatch(listFilterable());
   return Array.from(groupBy(events, threadOf).values(), toRow).sort(
     (a, b) => b.count - a.count,
   );
